@@ -1,0 +1,8 @@
+module.exports = {
+  testEnvironment: 'node',
+  roots: ['<rootDir>/test'],
+  testMatch: ['**/*.test.ts'],
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  // The d3 packages ship only ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!(d3-|internmap))'],
+};
