@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../ports/SqlExecutor';
+import { createOperationQueue } from './operationQueue';
 import { toStorageError } from './storageErrors';
 
 type Operation<Result> = (executor: SqlExecutor) => Promise<Result>;
@@ -14,23 +15,14 @@ export interface Database {
 }
 
 export function createDatabase(connection: SqlExecutor): Database {
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueOperation = createOperationQueue();
   const executor: SqlExecutor = {
     executeSql: (sql, parameters) =>
       connection.executeSql(sql, parameters).catch((error: unknown) => Promise.reject(toStorageError(error))),
   };
 
-  function enqueueOperation<Result>(operation: Operation<Result>): Promise<Result> {
-    const result = queueTail.then(() => operation(executor));
-    queueTail = result.then(
-      () => {},
-      () => {},
-    );
-    return result;
-  }
-
   return {
-    runRead: enqueueOperation,
+    runRead: (operation) => enqueueOperation(() => operation(executor)),
     runTransaction: (operation) =>
       enqueueOperation(async () => {
         try {

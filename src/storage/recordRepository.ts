@@ -1,4 +1,5 @@
 import { assertRecordCapacity } from '../domain/capacity';
+import { MAX_PHOTO_COUNT } from '../domain/limits';
 import type {
   Edit,
   Measurement,
@@ -36,6 +37,17 @@ export async function readRecordSummaries(executor: SqlExecutor): Promise<Record
   return measurements.map((measurement) => ({ session: sessionsById.get(measurement.sessionId)!, measurement }));
 }
 
+async function readSession(executor: SqlExecutor, sessionId: string): Promise<Session | null> {
+  const [row] = await selectRows<SessionRow>(executor, 'SELECT * FROM sessions WHERE id = ?', [sessionId]);
+  return row ? fromSessionRow(row) : null;
+}
+
+export async function readRecordSummary(executor: SqlExecutor, measurementId: string): Promise<RecordSummary | null> {
+  const [measurement] = await selectRows<Measurement>(executor, `${SELECT_MEASUREMENTS} WHERE id = ?`, [measurementId]);
+  const session = measurement && (await readSession(executor, measurement.sessionId));
+  return measurement && session ? { session, measurement } : null;
+}
+
 /** Maps each existing id in `measurementIds` to the id of its Session. */
 export async function readSessionIds(
   executor: SqlExecutor,
@@ -47,19 +59,28 @@ export async function readSessionIds(
 }
 
 export async function readSessionDetail(executor: SqlExecutor, sessionId: string): Promise<SessionDetail | null> {
-  const selectForSession = <Row>(sql: string): Promise<Row[]> => selectRows<Row>(executor, sql, [sessionId]);
-  const [sessionRow] = await selectForSession<SessionRow>('SELECT * FROM sessions WHERE id = ?');
-  if (!sessionRow) return null;
-  const measurementRows = await selectForSession<Measurement & { json: string }>(
+  const session = await readSession(executor, sessionId);
+  if (!session) return null;
+  const measurementRows = await selectRows<Measurement & { json: string }>(
+    executor,
     `SELECT ${MEASUREMENT_COLUMNS.join()}, json FROM measurements JOIN samples ON measurementId = id
      WHERE sessionId = ? ORDER BY slot`,
+    [sessionId],
   );
   return {
-    session: fromSessionRow(sessionRow),
+    session,
     measurements: measurementRows.map(({ json, ...fields }) => ({ ...fields, samples: JSON.parse(json) as Sample[] })),
-    photos: await selectForSession<Photo>('SELECT * FROM photos WHERE sessionId = ? ORDER BY rowid'),
-    edits: await selectForSession<Edit>('SELECT * FROM edits WHERE sessionId = ? ORDER BY editedAt, rowid'),
+    photos: await readSessionPhotos(executor, sessionId),
+    edits: await readSessionEdits(executor, sessionId),
   };
+}
+
+export function readSessionPhotos(executor: SqlExecutor, sessionId: string): Promise<Photo[]> {
+  return selectRows(executor, 'SELECT * FROM photos WHERE sessionId = ? ORDER BY rowid', [sessionId]);
+}
+
+export function readSessionEdits(executor: SqlExecutor, sessionId: string): Promise<Edit[]> {
+  return selectRows(executor, 'SELECT * FROM edits WHERE sessionId = ? ORDER BY editedAt, rowid', [sessionId]);
 }
 
 export async function readPhotoPaths(executor: SqlExecutor): Promise<string[]> {
@@ -89,6 +110,15 @@ export async function insertMeasurements(
 
 export function insertPhotos(transaction: SqlExecutor, photos: readonly Photo[]): Promise<void> {
   return insertRows(transaction, 'photos', PHOTO_COLUMNS, photos);
+}
+
+/** Adds `photo` to its saved Session. Returns false if that Session does not exist or has no room for a photo. */
+export async function attachPhoto(transaction: SqlExecutor, photo: Photo): Promise<boolean> {
+  if (!(await readSession(transaction, photo.sessionId))) return false;
+  if ((await readSessionPhotos(transaction, photo.sessionId)).length >= MAX_PHOTO_COUNT) return false;
+  await insertPhotos(transaction, [photo]);
+  await clearBackupMarkers(transaction, photo.sessionId);
+  return true;
 }
 
 /** Adds to the history only; `updateSessionTexts` and `updateMeasurementTexts` change the values. */

@@ -4,7 +4,10 @@ import { AppError } from '../domain/AppError';
 const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space|quota/i;
 
 /** Converts the failure of a database or file operation. An AppError is returned unchanged. */
-export function toStorageError(cause: unknown): AppError {
+export function toStorageError(
+  cause: unknown,
+  fallbackUserMessage = 'The tablet could not read or write its storage. Nothing was changed. Try again.',
+): AppError {
   if (cause instanceof AppError) return cause;
   const message = String(cause);
   return DISK_FULL_PATTERN.test(message)
@@ -17,7 +20,7 @@ export function toStorageError(cause: unknown): AppError {
     : new AppError({
         code: 'storageFailed',
         message,
-        userMessage: 'The tablet could not read or write its storage. Nothing was changed. Try again.',
+        userMessage: fallbackUserMessage,
         cause,
       });
 }
