@@ -15,15 +15,13 @@ export function createAlertPlayer(): AlertPlayer {
     holdDisturbed: createAudioPlayer(require('../../assets/sounds/hold-disturbed.wav')),
     pointFinished: createAudioPlayer(require('../../assets/sounds/point-finished.wav')),
   };
+  // A mixing session needs no audio focus, so it can start while another app is in front.
+  setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'mixWithOthers' }).catch(
+    console.warn,
+  );
 
   async function startAlert(kind: AlertKind): Promise<void> {
     Vibration.vibrate(VIBRATION_PATTERNS_MS[kind]);
-    // A mixing session needs no audio focus, so it can start while another app is in front.
-    await setAudioModeAsync({
-      playsInSilentMode: true,
-      shouldPlayInBackground: true,
-      interruptionMode: 'mixWithOthers',
-    });
     await players[kind].seekTo(0);
     players[kind].play();
   }

@@ -1,0 +1,24 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import type { ReportRenderer } from '../ports/ReportRenderer';
+import { prepareDataFile } from './dataDirectory';
+
+const A4_SIZE_POINTS = { width: 595, height: 842 };
+/** Applies on iOS only. Android takes the margins from the report's `@page` rule. */
+const MARGIN_POINTS = 40;
+
+export function createReportRenderer(): ReportRenderer {
+  return {
+    async renderReport(html, path) {
+      const { uri } = await printToFileAsync({
+        html,
+        ...A4_SIZE_POINTS,
+        margins: { top: MARGIN_POINTS, right: MARGIN_POINTS, bottom: MARGIN_POINTS, left: MARGIN_POINTS },
+        // Android's WebView otherwise scales the text by the system font size.
+        textZoom: 100,
+      });
+      await new File(uri).move(prepareDataFile(path), { overwrite: true });
+      return { extension: 'pdf', mimeType: 'application/pdf' };
+    },
+  };
+}
