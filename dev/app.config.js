@@ -1,0 +1,1 @@
+module.exports = { name: 'Pressure test recorder (simulator)', slug: 'dev', platforms: ['web'] };
