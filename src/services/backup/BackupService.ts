@@ -1,7 +1,12 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { DestinationKind } from '../../ports/FileTransfer';
 
-export type BackupSummary = { fileName: string; recordCount: number };
+export type BackupSummary = {
+  fileName: string;
+  recordCount: number;
+  /** Photos that were left out because their files are no longer on the tablet. */
+  missingPhotoCount: number;
+};
 
 export type RestoreSummary = {
   addedRecordCount: number;
