@@ -1,0 +1,118 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { MAX_RECORD_COUNT } from '../../../domain/limits';
+import { EMPTY_FILTER, queryRecords, type IndexedRecord, type RecordSort } from '../../../domain/recordQuery';
+import { formatCount } from '../../../formatting/labels';
+import type { ActionBarProps } from '../../components/ActionBar';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useRecordActions } from '../../hooks/useRecordActions';
+import { useRecords } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../routes';
+import { FilterBar } from './FilterBar';
+import { ListHeader } from './ListHeader';
+import { RecordRow } from './RecordRow';
+
+/** After a change of filter or order, the list must not follow the row that was at its top. */
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+export function RecordsScreen({ navigation, route }: ScreenProps<'Records'>): ReactNode {
+  const isFreeingStorage = route.params?.isFreeingStorage === true;
+  const { setup } = useServices();
+  const { records, recordCount, isLoaded } = useRecords();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [sort, setSort] = useState<RecordSort>({
+    column: 'date',
+    direction: isFreeingStorage ? 'ascending' : 'descending',
+  });
+  const [checkedIds, setCheckedIds] = useState<ReadonlySet<string>>(new Set());
+
+  const appliedFilter = useDeferredValue(filter);
+  const matches = useMemo(() => queryRecords(records, appliedFilter, sort), [records, appliedFilter, sort]);
+  const matchingIds = useMemo(() => matches.map(({ measurement }) => measurement.id), [matches]);
+  // An action never reaches a checked record that the filter hides.
+  const selectedIds = matchingIds.filter((id) => checkedIds.has(id));
+  const actions = useRecordActions(selectedIds.length > 0 ? selectedIds : matchingIds, () => setCheckedIds(new Set()));
+
+  const listRef = useRef<FlashListRef<IndexedRecord>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [appliedFilter, sort]);
+
+  const toggleRecord = useCallback((measurementId: string) => {
+    setCheckedIds((ids) => {
+      const nextIds = new Set(ids);
+      if (!nextIds.delete(measurementId)) nextIds.add(measurementId);
+      return nextIds;
+    });
+  }, []);
+
+  function openNewTest(): void {
+    setup.prepareNewTest();
+    navigation.popTo('Setup');
+  }
+
+  function getActionBarProps(): ActionBarProps {
+    const { printAction, reportAction, csvAction, archiveAction, deleteAction } = actions;
+    if (recordCount === 0) return { primaryAction: { label: 'New measurement', icon: 'play', onPress: openNewTest } };
+    if (selectedIds.length === 0) {
+      const hint = isFreeingStorage ? 'Select the old ones to archive.' : 'Select some to print, report or delete.';
+      return {
+        status: `${formatCount(matches.length, 'record')}. ${hint}`,
+        primaryAction: isFreeingStorage
+          ? { ...archiveAction, isDisabled: true }
+          : { ...csvAction, isDisabled: matches.length === 0 },
+      };
+    }
+    return {
+      status: `${selectedIds.length} selected`,
+      primaryAction: isFreeingStorage ? archiveAction : printAction,
+      secondaryActions: [reportAction, csvAction, isFreeingStorage ? printAction : archiveAction, deleteAction],
+    };
+  }
+
+  const emptyList = isLoaded ? (
+    <EmptyState
+      icon="filter-remove-outline"
+      title="No record matches"
+      message="Change the search or the filters."
+      action={{ label: 'Clear filters', onPress: () => setFilter(EMPTY_FILTER) }}
+    />
+  ) : (
+    <EmptyState icon="timer-sand" title="Loading…" message="Reading the records." />
+  );
+
+  return (
+    <Screen title="Records" headerText={`${recordCount}/${MAX_RECORD_COUNT}`} isScrollDisabled {...getActionBarProps()}>
+      {recordCount === 0 ? (
+        <EmptyState
+          icon="clipboard-text-outline"
+          title="No records yet"
+          message="Each saved test point appears here."
+        />
+      ) : (
+        <>
+          <FilterBar records={records} filter={filter} onChange={setFilter} />
+          <ListHeader
+            sort={sort}
+            onSortChange={setSort}
+            isAllSelected={matches.length > 0 && selectedIds.length === matches.length}
+            onSelectAll={(isChecked) => setCheckedIds(new Set(isChecked ? matchingIds : []))}
+          />
+          <FlashList
+            ref={listRef}
+            data={matches}
+            keyExtractor={({ measurement }) => measurement.id}
+            renderItem={({ item }) => (
+              <RecordRow record={item} isChecked={checkedIds.has(item.measurement.id)} onToggle={toggleRecord} />
+            )}
+            ListEmptyComponent={emptyList}
+            maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+            keyboardShouldPersistTaps="handled"
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
