@@ -25,7 +25,7 @@ function listEvents(trace: Trace): MeasurementEvent[] {
   return events;
 }
 
-function convertToKpa(pressurePa: number | null = null): number | null {
+function convertToKpa(pressurePa: number | null): number | null {
   return pressurePa === null ? null : convertFromPascals(pressurePa, 'kPa');
 }
 
@@ -37,17 +37,18 @@ export function replayTrace(trace: Trace): TraceResult {
     resolutionPa: convertToPascals(trace.resolutionKpa, 'kPa'),
   });
   const progress = listEvents(trace).reduce(reduceMeasurement, initialProgress);
-  const { outcome } = progress;
+  // `stop` finishes a measurement before its deadline, and the final tick finishes one after it.
+  const outcome = progress.outcome!;
   return {
     name: trace.name,
-    state: progress.state,
-    verdict: outcome?.verdict ?? null,
-    incompleteReason: outcome?.incompleteReason ?? null,
-    startKpa: convertToKpa(outcome?.startPa),
-    endKpa: convertToKpa(outcome?.endPa),
-    dropKpa: convertToKpa(outcome?.dropPa),
+    state: outcome.state,
+    verdict: outcome.verdict,
+    incompleteReason: outcome.incompleteReason,
+    startKpa: convertToKpa(outcome.startPa),
+    endKpa: convertToKpa(outcome.endPa),
+    dropKpa: convertToKpa(outcome.dropPa),
     sampleCount: getSamples(progress).length,
-    restartCount: progress.restartCount,
+    restartCount: outcome.restartCount,
   };
 }
 

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { AppError } from '../../src/domain/AppError';
 import { MAX_HOLD_MINUTES } from '../../src/domain/limits';
-import { INCOMPLETE_REASONS, VERDICTS } from '../../src/domain/model';
+import { FINAL_STATES, INCOMPLETE_REASONS, VERDICTS } from '../../src/domain/model';
 
 const elapsedMsSchema = z.number().nonnegative();
 
 const resultSchema = z.strictObject({
   name: z.string(),
-  state: z.string(),
-  verdict: z.enum(VERDICTS).nullable(),
+  state: z.enum(FINAL_STATES),
+  verdict: z.enum(VERDICTS),
   incompleteReason: z.enum(INCOMPLETE_REASONS).nullable(),
   startKpa: z.number().nullable(),
   endKpa: z.number().nullable(),

@@ -5,6 +5,8 @@ const MAX_CANDIDATE_LENGTH = 20;
 const MAX_CANDIDATE_COUNT = 8;
 /** A longer group without a digit is a word, not a maker's code within a number. */
 const MAX_LETTER_GROUP_LENGTH = 3;
+/** Lower than the score of any candidate with a digit. */
+const WORD_SCORE = -100;
 
 const CAPTION_PATTERN = /^(NO|NR|SN|SERIAL|NUMBER)$/;
 /** What else a nameplate prints in figures: ratings, pipe sizes, standards and years. */
@@ -35,7 +37,7 @@ function scoreCandidate(phrase: string[], startIndex: number, endIndex: number):
   const groups = phrase.slice(startIndex, endIndex);
   const text = groups.join('');
   const digitCount = text.replace(/\D/g, '').length;
-  if (digitCount === 0) return -Infinity;
+  if (digitCount === 0) return WORD_SCORE;
 
   const isFragment = hasDigit(phrase[startIndex - 1]) || hasDigit(phrase[endIndex]);
   const hasCaption = CAPTION_PATTERN.test(phrase[startIndex - 1] ?? '');
@@ -72,6 +74,6 @@ function listCandidates(phrase: string[]): ScoredCandidate[] {
 /** Upper-case alphanumeric strings of 4 to 20 characters, likeliest first. A number printed in groups is joined. */
 export function findMeterNumberCandidates(lines: readonly string[]): string[] {
   const candidates = lines.flatMap(splitPhrases).flatMap(listCandidates);
-  candidates.sort((left, right) => right.score - left.score || 0);
+  candidates.sort((left, right) => right.score - left.score);
   return [...new Set(candidates.map(({ text }) => text))].slice(0, MAX_CANDIDATE_COUNT);
 }

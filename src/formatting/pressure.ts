@@ -31,28 +31,41 @@ export function formatParameter(pressurePa: number, unit: PressureUnit): string 
   return `${formatTypedPressure(pressurePa, unit)} ${unit}`;
 }
 
-/** The fewest decimals at which the rounded drop lies on the same side of the displayed limit as the exact drop. */
-function getDropDecimalCount(dropPa: number | null, allowedDropPa: number, unit: PressureUnit): number {
+type OutcomePressures = Pick<MeasurementOutcome, 'startPa' | 'endPa' | 'dropPa'>;
+
+/**
+ * The fewest decimals at which the rounded drop lies on the same side of the displayed limit as the exact drop, and
+ * so does the rounded start minus the rounded end, which a reader may calculate.
+ */
+function getOutcomeDecimalCount(pressures: OutcomePressures, allowedDropPa: number, unit: PressureUnit): number {
+  const { startPa, endPa, dropPa } = pressures;
   let decimalCount = getDecimalCount(DISPLAY_STEP_PA, unit);
-  if (dropPa === null) return decimalCount;
+  if (startPa === null || endPa === null || dropPa === null) return decimalCount;
 
   const maxDecimalCount = getDecimalCount(1, unit);
   const displayedLimit = Number(formatTypedPressure(allowedDropPa, unit));
-  const isExceeded = dropPa > allowedDropPa;
+  const matchesVerdict = (drop: number) => (dropPa > allowedDropPa ? drop > displayedLimit : drop <= displayedLimit);
   for (; decimalCount < maxDecimalCount; decimalCount++) {
-    const isDisplayedAsExceeded = roundPressure(dropPa, unit, decimalCount) > displayedLimit;
-    if (isDisplayedAsExceeded === isExceeded) break;
+    const difference = roundPressure(startPa, unit, decimalCount) - roundPressure(endPa, unit, decimalCount);
+    const displayedDrops = [roundPressure(dropPa, unit, decimalCount), Number(difference.toFixed(decimalCount))];
+    if (displayedDrops.every(matchesVerdict)) break;
   }
   return decimalCount;
 }
 
-/** All three have the same decimals: as many as it takes for the drop to agree with the verdict. */
+/** All three have the same decimals: as many as it takes for the figures to agree with the verdict. */
 export function formatOutcomePressures(
-  { startPa, endPa, dropPa }: Pick<MeasurementOutcome, 'startPa' | 'endPa' | 'dropPa'>,
+  pressures: OutcomePressures,
   allowedDropPa: number,
   unit: PressureUnit,
 ): { start: string; end: string; drop: string } {
-  const decimalCount = getDropDecimalCount(dropPa, allowedDropPa, unit);
+  const { startPa, endPa, dropPa } = pressures;
+  const decimalCount = getOutcomeDecimalCount(pressures, allowedDropPa, unit);
   const formatField = (pressurePa: number | null) => formatValue(pressurePa, unit, decimalCount, ` ${unit}`);
   return { start: formatField(startPa), end: formatField(endPa), drop: formatField(dropPa) };
+}
+
+/** 0.006 gives "0.6%". */
+export function formatShare(share: number): string {
+  return `${(Math.round(share * 1000) / 10).toFixed(1)}%`;
 }
