@@ -49,12 +49,14 @@ const config: ExpoConfig = {
     bundleIdentifier: applicationId,
     supportsTablet: true,
     infoPlist: {
-      // The react-native-ble-manager plugin would add only this key to what the library's manifest declares.
+      // Set here, because the react-native-ble-manager plugin also repeats the library's Android permissions.
       NSBluetoothAlwaysUsageDescription: 'Bluetooth connects the pressure gauges and the printer.',
       UIBackgroundModes: ['audio', 'bluetooth-central'],
     },
   },
   plugins: [
+    // The first plugin's modifications run last, after those of expo-dev-client.
+    ...(isDevelopment ? [] : ['./plugins/withoutMetroAccess.js']),
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     [
       'expo-camera',
@@ -78,7 +80,6 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: GRAPHITE }],
     './plugins/withForegroundService.js',
     './plugins/withoutDataExtraction.js',
-    ...(isDevelopment ? [] : ['./plugins/withoutMetroAccess.js']),
   ],
 };
 

@@ -35,7 +35,7 @@ const services = createServices({
   clock,
   createUuid: randomUUID,
   fileStore: createFileStore(),
-  fileTransfer: createFileTransfer(),
+  fileTransfer: createFileTransfer({ clock }),
   locationProvider: createLocationProvider(),
   openDatabase,
   photoSource: createPhotoSource(),

@@ -26,7 +26,7 @@ export function CameraPreview({ isTorchOn, onStatusChange }: CameraPreviewProps)
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
-      // Without this, iOS captures in portrait whenever the tablet is held flat above a meter.
+      // iOS then keeps the last orientation when the tablet is tilted flat above a meter, instead of using portrait.
       responsiveOrientationWhenOrientationLocked
       onCameraReady={() => onStatusChange({ type: 'ready', captureImage })}
       onMountError={() => onStatusChange({ type: 'unavailable' })}

@@ -4,8 +4,8 @@ import type { ReportRenderer } from '../ports/ReportRenderer';
 import { prepareDataFile } from './dataDirectory';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
-/** Applies on iOS only. Android takes the margins from the report's `@page` rule. */
-const MARGIN_POINTS = 40;
+/** Applies on iOS only. Android takes the same margins from the report's `@page` rule. */
+const MARGINS_POINTS = { top: 40, right: 43, bottom: 48, left: 43 };
 
 export function createReportRenderer(): ReportRenderer {
   return {
@@ -13,7 +13,7 @@ export function createReportRenderer(): ReportRenderer {
       const { uri } = await printToFileAsync({
         html,
         ...A4_SIZE_POINTS,
-        margins: { top: MARGIN_POINTS, right: MARGIN_POINTS, bottom: MARGIN_POINTS, left: MARGIN_POINTS },
+        margins: MARGINS_POINTS,
         // Android's WebView otherwise scales the text by the system font size.
         textZoom: 100,
       });
