@@ -31,7 +31,7 @@ function encodeCsv(headers: string[], rows: Cell[][]): Uint8Array {
 
 /** Exact to the pascal, so that a comparison of drop and allowed drop in the spreadsheet agrees with the verdict. */
 function convertPressure(pressurePa: number | null, unit: PressureUnit): number | null {
-  return pressurePa === null ? null : Math.sign(pressurePa) * Number(formatTypedPressure(Math.abs(pressurePa), unit));
+  return pressurePa === null ? null : Number(formatTypedPressure(pressurePa, unit));
 }
 
 function formatCalibrationOverdue({ session, measurement }: RecordSummary): string | null {

@@ -8,6 +8,8 @@ import { formatDateTime, formatUtcOffset } from '../formatting/time';
 export const FIELD_LABELS = {
   recordNumber: 'Record no.',
   date: 'Date',
+  started: 'Started',
+  finished: 'Finished',
   site: 'Site',
   meterNumber: 'Meter no.',
   point: 'Point',
@@ -50,7 +52,7 @@ export function getRecordDate({ session, measurement }: RecordSummary): IsoDate 
 }
 
 export function formatZonedDateTime(epochMs: number, utcOffsetMinutes: number): string {
-  return `${formatDateTime(epochMs, utcOffsetMinutes)} ${formatUtcOffset(utcOffsetMinutes)}`;
+  return `${formatDateTime(epochMs, utcOffsetMinutes)} UTC${formatUtcOffset(utcOffsetMinutes)}`;
 }
 
 /** Compares with the day of the test, so that a later reprint gives the same statement. */

@@ -23,8 +23,10 @@ type ReportOptions = {
 
 const VERDICT_SYMBOLS: Record<Verdict, string> = { pass: '✓', fail: '✕', incomplete: '!' };
 /** In CSS pixels on A4. A single curve spans the page; several share it in two columns. */
-const FULL_CURVE_SIZE = { width: 680, height: 240, fontSize: 10 };
+const FULL_CURVE_SIZE = { width: 680, height: 200, fontSize: 10 };
 const HALF_CURVE_SIZE = { width: 332, height: 150, fontSize: 10 };
+/** More curves follow the signatures, so that the signed page is the one with the verdicts. */
+const MAX_INLINE_CURVE_COUNT = 2;
 const EMPTY_VALUE = '(empty)';
 
 function buildVerdictView(verdict: Verdict) {
@@ -51,6 +53,7 @@ function buildPointView(
       gauge: measurement.gaugeSerial,
       calibrationDue: formatCalibrationDue(session, measurement),
       temperature: formatTemperatures(measurement),
+      finished: formatDateTime(measurement.measuredAt, session.utcOffsetMinutes),
     }),
     curveSize,
     curve:
@@ -91,13 +94,14 @@ export function renderReportHtml(detail: SessionDetail, { unit, photoSources }: 
     cssRecordNumbers: recordNumbers.replace(/[^\w ,-]/g, ' '),
     totals: buildTotalViews(detail),
     testFields: listFields({
-      date: formatZonedDateTime(session.startedAt, session.utcOffsetMinutes),
+      started: formatZonedDateTime(session.startedAt, session.utcOffsetMinutes),
       meterNumber: session.meterNumber ?? '-',
       technician: session.technicianName || '-',
       location: formatLocation(session.location),
     }),
     parameterFields: listParameterFields(session, unit),
     points,
+    areCurvesAppended: points.length > MAX_INLINE_CURVE_COUNT,
     hasGaps: points.some(({ curve }) => curve !== null && curve.gaps.length > 0),
     photos: photos.map((photo, index) => ({
       title: `Photo ${index + 1}`,

@@ -1,4 +1,4 @@
-/** Figures are inline blocks, because WebKit ignores `break-inside` on flex and grid items. */
+/** Figures are inline blocks, so that a page can break only between their rows. */
 export const REPORT_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { background: #fff; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
@@ -23,11 +23,11 @@ h1 { font-size: 20pt; line-height: 1.1; letter-spacing: -0.02em; white-space: no
 .totals { display: flex; gap: 2mm; }
 .totals p { padding: 1.5mm 3mm; border: 1.2pt solid; text-align: center; white-space: nowrap; }
 .totals .verdict { display: block; font-size: 12pt; }
-dl { display: grid; grid-template-columns: 52mm 34mm 34mm 1fr; margin-top: 3mm; }
-dl div { padding-right: 3mm; }
+dl { display: grid; grid-template-columns: 53mm 38mm 38mm 1fr; margin-top: 3mm; }
+dl div:not(:last-child) { padding-right: 3mm; }
 dd { font-weight: 600; }
 
-section { margin-top: 6mm; }
+section { margin-top: 5mm; }
 h2 { margin-bottom: 2mm; padding-bottom: 1mm; border-bottom: 0.8pt solid; font-size: 11pt; break-after: avoid; }
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 1.2mm 0 0 4mm; text-align: left; vertical-align: top; }
@@ -37,28 +37,28 @@ tbody tr:last-child td { padding-bottom: 1.5mm; }
 thead, tbody { border-bottom: 0.5pt solid #C5CCD2; }
 tbody, figure, .unbroken { break-inside: avoid; }
 .compact, .number { width: 1%; white-space: nowrap; }
-.number { text-align: right; }
+.number { padding-left: 6mm; text-align: right; }
+.number + :last-child { padding-left: 7mm; }
 .details td { padding-top: 0.4mm; }
 .details span { display: inline-block; margin-right: 4mm; }
 .details bdi { color: #10181F; }
 .remarks { font-size: 8.5pt; font-weight: 600; }
-.method { margin-top: 2mm; }
+.method { margin-top: 2mm; break-before: avoid; }
 .multiline { white-space: pre-wrap; unicode-bidi: plaintext; }
 .edits { font-size: 8.5pt; table-layout: fixed; }
-.edits th:nth-child(1) { width: 43mm; }
+.edits th:nth-child(1) { width: 45mm; }
 .edits th:nth-child(2) { width: 34mm; }
 
-.legend { break-after: avoid; }
-.figures { margin: 0 -2mm; font-size: 0; }
+.figures { margin: 0 -2mm; font-size: 0; orphans: 1; widows: 1; }
 figure { display: inline-block; padding: 2mm 2mm 0; font-size: 9pt; vertical-align: bottom; }
 .curve { width: 50%; }
 .curve:only-child { width: 100%; }
 .curve figcaption { display: flex; justify-content: space-between; gap: 3mm; padding: 1mm 2mm; background: #F0F2F4; }
 .curve svg { display: block; width: 100%; height: auto; margin-top: 1mm; fill: #4A5560; }
 .photo { width: 33.33%; vertical-align: top; }
-.photo img, .missing { display: block; width: 100%; height: 46mm; margin-bottom: 1mm; background: #F0F2F4; }
+.photo img, .missing { display: block; width: 100%; aspect-ratio: 4 / 3; margin-bottom: 1mm; background: #F0F2F4; }
 .photo img { object-fit: contain; }
-.missing { padding: 18mm 4mm 0; text-align: center; }
+.missing { padding: 17mm 4mm 0; text-align: center; }
 
 .signatures { break-before: avoid; }
 .signatures div { display: flex; gap: 12mm; padding-top: 15mm; }

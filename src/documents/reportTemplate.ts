@@ -70,9 +70,9 @@ const CURVE = `
 </svg>`;
 
 const CURVES = `
-<section>
-  <h2>Pressure curves</h2>
-  <p class="secondary legend">The dashed limit is the start pressure minus the allowed drop.
+<section class="unbroken">
+  <h2>Pressure over time</h2>
+  <p class="secondary">The dashed limit is the start pressure minus the allowed drop.
     {{#hasGaps}}Shading marks a time without readings from the gauge.{{/hasGaps}}</p>
   <div class="figures">
     {{#points}}
@@ -89,7 +89,7 @@ const NOTES = `
 
 const PHOTOS = `
 {{#photos.length}}
-<section class="unbroken">
+<section>
   <h2>Photos</h2>
   <div class="figures">
     {{#photos}}
@@ -145,7 +145,11 @@ export const REPORT_TEMPLATE = `<!DOCTYPE html>
 ${REPORT_STYLES}
 </style>
 </head>
-<body>${SUMMARY}${RESULTS}${NOTES}${CURVES}${PHOTOS}${EDITS}${SIGNATURES}
+<body>${SUMMARY}${RESULTS}${NOTES}
+{{^areCurvesAppended}}${CURVES}{{/areCurvesAppended}}
+${EDITS}${SIGNATURES}
+{{#areCurvesAppended}}${CURVES}{{/areCurvesAppended}}
+${PHOTOS}
 </body>
 </html>
 `;
