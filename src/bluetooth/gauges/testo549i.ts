@@ -97,6 +97,7 @@ export function createTestoDecoder(): TestoDecoder {
 export const TESTO_549I: GaugeModel = {
   modelName: 'testo 549i',
   namePrefix: 'T549i',
+  // Not confirmed against the maker's data sheet.
   resolutionPa: 1_000,
   parseSerial: (advertisedName) => /SN:\s*(\d+)/.exec(advertisedName)?.[1] ?? null,
   async startStreaming(connection, onValue) {
