@@ -32,6 +32,11 @@ function isJoinable(group: string): boolean {
   return hasDigit(group) || (group.length <= MAX_LETTER_GROUP_LENGTH && !CAPTION_PATTERN.test(group));
 }
 
+/** True if more digits follow on one side of a candidate, directly or after a maker's code. */
+function continuesNumber(adjacentGroup: string | undefined, followingGroup: string | undefined): boolean {
+  return adjacentGroup !== undefined && isJoinable(adjacentGroup) && [adjacentGroup, followingGroup].some(hasDigit);
+}
+
 /** Scores the groups from `startIndex` up to `endIndex`. A meter number is long, mostly digits, and stands alone. */
 function scoreCandidate(phrase: string[], startIndex: number, endIndex: number): number {
   const groups = phrase.slice(startIndex, endIndex);
@@ -39,16 +44,18 @@ function scoreCandidate(phrase: string[], startIndex: number, endIndex: number):
   const digitCount = text.replace(/\D/g, '').length;
   if (digitCount === 0) return WORD_SCORE;
 
-  const isFragment = hasDigit(phrase[startIndex - 1]) || hasDigit(phrase[endIndex]);
+  const isFragment =
+    continuesNumber(phrase[startIndex - 1], phrase[startIndex - 2]) ||
+    continuesNumber(phrase[endIndex], phrase[endIndex + 1]);
   const hasCaption = CAPTION_PATTERN.test(phrase[startIndex - 1] ?? '');
   const isRating = YEAR_PATTERN.test(text) || groups.some((group) => RATING_PATTERN.test(group));
-  const letterGroupCount = groups.filter((group) => !hasDigit(group)).length;
+  const outerLetterGroupCount = [groups[0], groups[groups.length - 1]].filter((group) => !hasDigit(group)).length;
   return (
     Math.min(digitCount, 10) -
     Math.max(text.length - 14, 0) -
     (text.length - digitCount) / 4 -
     (groups.length - 1) / 2 -
-    letterGroupCount -
+    outerLetterGroupCount -
     (isFragment ? 2 : 0) -
     (isRating ? 8 : 0) +
     (hasCaption ? 4 : 0)

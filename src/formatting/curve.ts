@@ -14,6 +14,7 @@ const PRESSURE_MARGIN_SHARE = 0.08;
 const MIN_MARK_WIDTH = 3;
 /** Upper bound of a digit's width, as a share of the font size. */
 const DIGIT_WIDTH_EM = 0.65;
+const PREFERRED_TICK_COUNT = 6;
 /** Holds up to this long have their time axis in seconds. */
 const MAX_SECONDS_AXIS_MINUTES = 2;
 
@@ -74,9 +75,14 @@ function getPressureDomain(points: CurvePoint[], limitPa: number, unit: Pressure
   return [convertFromPascals(minPa - marginPa, unit), convertFromPascals(maxPa + marginPa, unit)];
 }
 
-/** Round values within `domain`, labelled with equal decimals. d3 gives at least two for a count of three. */
-function listTicks(domain: number[], approximateCount: number): { value: number; label: string }[] {
-  const values = scaleLinear(domain, [0, 1]).ticks(Math.min(Math.max(Math.floor(approximateCount), 3), 6));
+/** Round values within `domain`, labelled with equal decimals: as many as fit `minSpacing` apart, and at least two. */
+function listTicks(domain: number[], axisLength: number, minSpacing: number): { value: number; label: string }[] {
+  const scale = scaleLinear(domain, [0, axisLength]);
+  let values = scale.ticks(PREFERRED_TICK_COUNT);
+  for (let count = PREFERRED_TICK_COUNT - 1; count > 0 && scale(values[1]!) - scale(values[0]!) < minSpacing; count--) {
+    const sparserValues = scale.ticks(count);
+    values = sparserValues.length > 1 ? sparserValues : [values[0]!, values[values.length - 1]!];
+  }
   const decimalCount = Math.max(...values.map((value) => String(value).split('.')[1]?.length ?? 0));
   return values.map((value) => ({ value, label: value.toFixed(decimalCount) }));
 }
@@ -112,7 +118,7 @@ export function buildCurveGeometry(input: CurveInput): CurveGeometry {
   const top = MIN_MARK_WIDTH + 1.8 * fontSize;
   const bottom = height - MIN_MARK_WIDTH - 2.8 * fontSize;
   const pressureDomain = getPressureDomain(points, limitPa, unit);
-  const pressureTicks = hasAxes ? listTicks(pressureDomain, (bottom - top) / (2.5 * fontSize)) : [];
+  const pressureTicks = hasAxes ? listTicks(pressureDomain, bottom - top, 1.6 * fontSize) : [];
   const scaleY = scaleLinear(pressureDomain, [bottom, top]);
 
   const labelLength = Math.max(0, ...pressureTicks.map(({ label }) => label.length));
@@ -120,7 +126,7 @@ export function buildCurveGeometry(input: CurveInput): CurveGeometry {
   const right = width - MIN_MARK_WIDTH - fontSize;
   const timeUnit = holdMinutes > MAX_SECONDS_AXIS_MINUTES ? { name: 'min', ms: 60_000 } : { name: 's', ms: 1000 };
   const timeDomain = [0, Math.max(holdMinutes * 60_000, points[points.length - 1]![0]) / timeUnit.ms];
-  const timeTicks = hasAxes ? listTicks(timeDomain, (right - left) / (4 * fontSize)) : [];
+  const timeTicks = hasAxes ? listTicks(timeDomain, right - left, 3 * fontSize) : [];
   const scaleX = scaleLinear(timeDomain, [left, right]);
 
   const segments: Vertex[][] = [[]];

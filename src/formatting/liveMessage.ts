@@ -10,14 +10,13 @@ export function getLiveMessage(progress: MeasurementProgress, unit: PressureUnit
   if (outcome) return outcome.incompleteReason && INCOMPLETE_REASON_LABELS[outcome.incompleteReason];
   if (progress.state === 'linkLost') return 'Reconnecting to the gauge';
 
-  const { currentPa, waitReason, remainingMs, isDropExceeded } = getLiveStatus(progress);
+  const { currentPa, waitReason, remainingMs } = getLiveStatus(progress);
   if (currentPa === null) return 'Waiting for the first reading';
   if (waitReason === 'pressure') {
     return `Waiting for pressure: ${formatPressureValue(currentPa, unit)} of ${formatParameter(config.targetPa, unit)}`;
   }
   if (waitReason === 'falling') return 'Pressure is falling: the pipe may leak';
   if (remainingMs === 0) return 'Confirming the end pressure';
-  if (isDropExceeded) return 'Allowed drop exceeded';
   // Stays throughout the new hold, because stabilizing again can take as little as one reading.
   if (progress.restartCount > 0) return 'Hold restarted: the pressure rose';
   if (waitReason === 'rising') return 'Pressure is still rising';

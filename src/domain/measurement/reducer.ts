@@ -45,16 +45,15 @@ function advanceTime(progress: MeasurementProgress, elapsedMs: number): Measurem
   const linkLostAtMs = (progress.lastReadingAtMs ?? 0) + LINK_TIMEOUT_MS;
   if (elapsedMs < linkLostAtMs) return { ...progress, elapsedMs };
 
-  if (hold && elapsedMs >= hold.deadlineMs) {
-    // Dated when both conditions first held, so that the result does not depend on which event revealed it.
-    return finishIncomplete({ ...progress, elapsedMs: Math.max(linkLostAtMs, hold.deadlineMs) }, 'linkLost');
-  }
-  return {
+  const current: MeasurementProgress = {
     ...progress,
     elapsedMs,
     state: 'linkLost',
     statistics: { ...statistics, windowPa: hold ? statistics.windowPa : [], contiguousReadingCount: 0 },
   };
+  if (!hold || elapsedMs < hold.deadlineMs) return current;
+  // Dated when both conditions first held, so that the result does not depend on which event revealed it.
+  return finishIncomplete({ ...current, elapsedMs: Math.max(linkLostAtMs, hold.deadlineMs) }, 'linkLost');
 }
 
 function applyReading(progress: MeasurementProgress, reading: Reading): MeasurementProgress {
