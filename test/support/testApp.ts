@@ -2,6 +2,7 @@ import { createMemoryDependencies, type MemoryDependencies } from '../../dev/fak
 import type { FakeGaugeState } from '../../dev/fakes/FakeGauge';
 import { createServices } from '../../src/app/createServices';
 import { SLOTS } from '../../src/domain/limits';
+import { getSamples } from '../../src/domain/measurement/progress';
 import type { SetupDraft } from '../../src/domain/setupDraft';
 import type { Dependencies } from '../../src/ports/Dependencies';
 import type { Services } from '../../src/services/Services';
@@ -79,6 +80,17 @@ class TestApp {
 
   getSessionState() {
     return this.services.session.store.getState();
+  }
+
+  /** The running or unsaved test, in the shape of a saved one. */
+  getUnsavedTest() {
+    const { session, photos, points } = this.getSessionState();
+    const measurements = points.map(({ point, progress }) => ({
+      ...point,
+      ...progress.outcome,
+      samples: getSamples(progress),
+    }));
+    return { session, photos, measurements };
   }
 
   async startTest({ slots, ...fields }: TestInput = {}) {

@@ -14,6 +14,8 @@ import { createOperationQueue } from '../../storage/operationQueue';
 
 /** Leaves room for one retry within the 5 s of readings that a crash may lose. */
 const BATCH_DELAY_MS = 2_000;
+/** Bounds the cost of a retry, however long writes have been failing. */
+const MAX_BATCH_ENTRY_COUNT = 100;
 
 export interface JournalWriter {
   /** Buffers `entry` for at most BATCH_DELAY_MS. */
@@ -47,16 +49,18 @@ export function createJournalWriter({ clock, database, onWriteSettled }: Journal
   let cancelBatchTimer: CancelTimer | undefined;
 
   async function writePendingData(): Promise<void> {
-    const header = pendingHeader;
-    const entries = [...pendingEntries];
-    if (!header && entries.length === 0) return;
-    await database.runTransaction(async (transaction) => {
-      if (header) await writeJournalHeader(transaction, header);
-      if (entries.length > 0) await writeJournalBatch(transaction, nextEntryIndex, entries);
-    });
-    nextEntryIndex += entries.length;
-    pendingEntries = pendingEntries.slice(entries.length);
-    if (pendingHeader === header) pendingHeader = undefined;
+    const endEntryIndex = nextEntryIndex + pendingEntries.length;
+    while (pendingHeader || nextEntryIndex < endEntryIndex) {
+      const header = pendingHeader;
+      const entries = pendingEntries.slice(0, MAX_BATCH_ENTRY_COUNT);
+      await database.runTransaction(async (transaction) => {
+        if (header) await writeJournalHeader(transaction, header);
+        if (entries.length > 0) await writeJournalBatch(transaction, nextEntryIndex, entries);
+      });
+      nextEntryIndex += entries.length;
+      pendingEntries.splice(0, entries.length);
+      if (pendingHeader === header) pendingHeader = undefined;
+    }
   }
 
   const writer = createBackgroundWriter({
