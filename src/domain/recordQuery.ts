@@ -53,7 +53,8 @@ export function indexRecord({ session, measurement }: RecordSummary): IndexedRec
     searchText: `${foldedSite}\n${foldText(measurement.label ?? '')}\n${foldedNumbers}`,
     searchNumbers: removeSeparators(foldedNumbers),
     sortKeys: {
-      date: measurement.measuredAt,
+      // Whole minutes, as displayed, so that points that finish seconds apart stay in slot order.
+      date: Math.floor(measurement.measuredAt / 60_000),
       site: getNaturalSortKey(foldedSite),
       meterNumber: getNaturalSortKey(foldedMeterNumber) || null,
       gauge: getNaturalSortKey(foldText(measurement.gaugeSerial)),
@@ -72,7 +73,7 @@ function compareKeys(left: SortKey, right: SortKey, directionSign = 1): number {
   return left < right ? -directionSign : directionSign;
 }
 
-/** Records that are equal in the sort column are ordered newest test first, then by slot. */
+/** Records that are equal in the sort column are ordered by test (newest first, unless by date), then by slot. */
 export function queryRecords(
   records: readonly IndexedRecord[],
   filter: RecordFilter,
@@ -94,7 +95,7 @@ export function queryRecords(
     .sort(
       (left, right) =>
         compareKeys(left.sortKeys[sort.column], right.sortKeys[sort.column], directionSign) ||
-        right.session.startedAt - left.session.startedAt ||
+        compareKeys(left.session.startedAt, right.session.startedAt, sort.column === 'date' ? directionSign : -1) ||
         compareKeys(left.session.id, right.session.id) ||
         left.measurement.slot - right.measurement.slot,
     );

@@ -35,7 +35,7 @@ type OutcomePressures = Pick<MeasurementOutcome, 'startPa' | 'endPa' | 'dropPa'>
 
 /**
  * The fewest decimals at which the rounded drop lies on the same side of the displayed limit as the exact drop, and
- * so does the rounded start minus the rounded end, which a reader may calculate.
+ * equals the rounded start minus the rounded end, which a reader may calculate.
  */
 function getOutcomeDecimalCount(pressures: OutcomePressures, allowedDropPa: number, unit: PressureUnit): number {
   const { startPa, endPa, dropPa } = pressures;
@@ -47,13 +47,13 @@ function getOutcomeDecimalCount(pressures: OutcomePressures, allowedDropPa: numb
   const matchesVerdict = (drop: number) => (dropPa > allowedDropPa ? drop > displayedLimit : drop <= displayedLimit);
   for (; decimalCount < maxDecimalCount; decimalCount++) {
     const difference = roundPressure(startPa, unit, decimalCount) - roundPressure(endPa, unit, decimalCount);
-    const displayedDrops = [roundPressure(dropPa, unit, decimalCount), Number(difference.toFixed(decimalCount))];
-    if (displayedDrops.every(matchesVerdict)) break;
+    const drop = roundPressure(dropPa, unit, decimalCount);
+    if (matchesVerdict(drop) && drop === Number(difference.toFixed(decimalCount))) break;
   }
   return decimalCount;
 }
 
-/** All three have the same decimals: as many as it takes for the figures to agree with the verdict. */
+/** All three have the same decimals: as many as it takes for the figures to agree with each other and the verdict. */
 export function formatOutcomePressures(
   pressures: OutcomePressures,
   allowedDropPa: number,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getFramingBox, getImageRegion } from '../../../src/domain/framingBox';
 import { findMeterNumberCandidates } from '../../../src/domain/meterNumbers';
 

@@ -80,6 +80,20 @@ test('the verdict and gauge filters combine', () => {
   expect(listGaugeSerials(records)).toEqual(['WM9', 'WM10']);
 });
 
+test('within one minute, tests follow the date direction and their points stay in slot order', () => {
+  const records = [
+    buildRecord('Later 1', { slot: 1, measuredAt: 50_000 }, { id: 'later', startedAt: 30_000 }),
+    buildRecord('Earlier 2', { slot: 2, measuredAt: 9_500 }, { id: 'earlier' }),
+    buildRecord('Earlier 1', { slot: 1, measuredAt: 9_000 }, { id: 'earlier' }),
+  ];
+  expect(querySites(records, {})).toEqual(['Later 1', 'Earlier 1', 'Earlier 2']);
+  expect(querySites(records, {}, { column: 'date', direction: 'ascending' })).toEqual([
+    'Earlier 1',
+    'Earlier 2',
+    'Later 1',
+  ]);
+});
+
 test('sites sort naturally', () => {
   const sites = ['9 High St', '10 High St', 'Écluse', 'Flat 0', 'flat 2', 'Flat 2a', 'Flat 007', 'Flat 10', 'Zoo'];
   const records = sites.map((site) => buildRecord(site)).reverse();

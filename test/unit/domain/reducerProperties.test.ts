@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getSamples, LINK_TIMEOUT_MS, type MeasurementEvent } from '../../../src/domain/measurement/progress';
 import { reduceMeasurement } from '../../../src/domain/measurement/reducer';
 import { buildReading, CONFIG, reduceEvents } from './measurementBuilders';

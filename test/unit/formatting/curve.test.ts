@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { downsampleCurve } from '../../../src/domain/measurement/downsampling';
 import { getSamples } from '../../../src/domain/measurement/progress';
 import { reduceMeasurement } from '../../../src/domain/measurement/reducer';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { PRESSURE_UNITS } from '../../../src/domain/model';
 import { formatCount, formatEditField, formatLocation, formatTemperatures } from '../../../src/formatting/labels';
 import { getLiveMessage } from '../../../src/formatting/liveMessage';
@@ -24,6 +24,7 @@ test.each([
 test.each([
   [500_000, 497_000, ['500.0 kPa', '497.0 kPa', '3.0 kPa']],
   [500_000, 494_999, ['500.000 kPa', '494.999 kPa', '5.001 kPa']],
+  [499_660, 496_020, ['499.66 kPa', '496.02 kPa', '3.64 kPa']],
   [500_040, 494_960, ['500.04 kPa', '494.96 kPa', '5.08 kPa']],
 ])('%i Pa to %i Pa with 5 kPa allowed reads %j', (startPa, endPa, [start, end, drop]) => {
   expect(formatOutcomePressures({ startPa, endPa, dropPa: startPa - endPa }, 5_000, 'kPa')).toEqual({
