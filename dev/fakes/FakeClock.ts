@@ -12,7 +12,7 @@ export class FakeClock implements Clock {
   private readonly timers = new Set<Timer>();
   private monotonicTimeMs = 0;
   private wallOriginMs: number;
-  private utcOffsetMinutes: number;
+  private readonly utcOffsetMinutes: number;
 
   constructor({ wallTimeMs = Date.UTC(2027, 0, 7, 9), utcOffsetMinutes = 60 } = {}) {
     this.wallOriginMs = wallTimeMs;
@@ -30,10 +30,6 @@ export class FakeClock implements Clock {
 
   getUtcOffsetMinutes(): number {
     return this.utcOffsetMinutes;
-  }
-
-  setUtcOffsetMinutes(utcOffsetMinutes: number): void {
-    this.utcOffsetMinutes = utcOffsetMinutes;
   }
 
   getMonotonicTimeMs(): number {

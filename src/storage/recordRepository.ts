@@ -165,7 +165,7 @@ export async function markRecordsBackedUp(executor: SqlExecutor, measurementIds:
   await executor.executeSql(sql, [JSON.stringify(measurementIds)]);
 }
 
-export async function clearBackupMarkers(executor: SqlExecutor, sessionId: string): Promise<void> {
+async function clearBackupMarkers(executor: SqlExecutor, sessionId: string): Promise<void> {
   await executor.executeSql('UPDATE measurements SET isBackedUp = 0 WHERE sessionId = ?', [sessionId]);
 }
 

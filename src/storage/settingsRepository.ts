@@ -2,7 +2,7 @@ import type { Preset, Settings } from '../domain/model';
 import type { SqlExecutor } from '../ports/SqlExecutor';
 import { readValue, writeValue } from './keyValueRepository';
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   unit: 'kPa',
   defaultHoldMinutes: 1,
   defaultAllowedDropPa: 5_000,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { AppError } from '../../src/domain/AppError';
 import { getSamples } from '../../src/domain/measurement/progress';
 import { expectNoOrphanedFiles, expectStorageInvariants } from '../support/storageInvariants';

@@ -103,14 +103,6 @@ test('a list load that is queued directly behind Save lists each record once', a
   await expectStorageInvariants(app);
 });
 
-test('groupBySession keeps the given order and leaves out unknown ids', async () => {
-  const { session, measurements } = await app.runAndSaveTest({ slots: [1] });
-  expect(await app.services.records.groupBySession([ids[1]!, measurements[0]!.id, 'unknown', ids[0]!])).toEqual([
-    { sessionId: savedTest.session.id, measurementIds: [ids[1], ids[0]] },
-    { sessionId: session.id, measurementIds: [measurements[0]!.id] },
-  ]);
-});
-
 test('a replacement tablet that draws the prefix of its restored records lengthens it', async () => {
   let uuidCount = 0;
   const createUuid = () => `00000000-0000-4000-8000-${String(uuidCount++).padStart(12, '0')}`;

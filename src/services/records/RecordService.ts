@@ -20,8 +20,6 @@ export interface RecordService {
   reloadRecords(): Promise<void>;
   /** Null if the Session has no records. */
   getSessionDetail(sessionId: string): Promise<SessionDetail | null>;
-  /** Groups `measurementIds` by Session in the order given, leaving out unknown ids. */
-  groupBySession(measurementIds: readonly string[]): Promise<{ sessionId: string; measurementIds: string[] }[]>;
   getPhotoUri(path: string): Promise<string>;
   /** Writes the fields that differ, each with an Edit. */
   editRecord(measurementId: string, texts: RecordTexts): Promise<void>;

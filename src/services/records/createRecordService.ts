@@ -9,7 +9,6 @@ import {
   deleteMeasurements,
   readRecordSummaries,
   readSessionDetail,
-  readSessionIds,
 } from '../../storage/recordRepository';
 import type { RecordService, RecordsState } from './RecordService';
 import { writeRecordEdits } from './writeRecordEdits';
@@ -56,16 +55,6 @@ export async function createRecordService(dependencies: RecordDependencies): Pro
     },
 
     getSessionDetail: (sessionId) => database.runRead((executor) => readSessionDetail(executor, sessionId)),
-
-    async groupBySession(measurementIds) {
-      const sessionIds = await database.runRead((executor) => readSessionIds(executor, measurementIds));
-      const groups = new Map<string, string[]>();
-      for (const measurementId of new Set(measurementIds)) {
-        const sessionId = sessionIds.get(measurementId);
-        if (sessionId !== undefined) groups.set(sessionId, [...(groups.get(sessionId) ?? []), measurementId]);
-      }
-      return Array.from(groups, ([sessionId, ids]) => ({ sessionId, measurementIds: ids }));
-    },
 
     getPhotoUri: (path) => fileStore.getDisplayUri(path),
 

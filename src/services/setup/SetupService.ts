@@ -4,7 +4,7 @@ import type { PointDraft, SetupDraft } from '../../domain/setupDraft';
 import type { CapturedImage } from '../../ports/Camera';
 import type { PixelRegion } from '../../ports/TextRecognizer';
 
-export type LocationStatus = { type: 'searching' } | { type: 'found'; location: GeoLocation } | { type: 'unavailable' };
+type LocationStatus = { type: 'searching' } | { type: 'found'; location: GeoLocation } | { type: 'unavailable' };
 
 export type SetupState = {
   /** Persisted as it changes, and always in the unit of Settings. */
