@@ -10,6 +10,8 @@ type Layout = Size & {
   isCompact: boolean;
   /** A tablet in landscape: columns side by side. */
   isWide: boolean;
+  /** Room for the largest type. */
+  isLarge: boolean;
   /** How many gauge panels fit side by side. */
   panelColumnCount: number;
 };
@@ -18,5 +20,11 @@ export function useLayout(): Layout {
   const size = use(AppSizeContext);
   const isCompact = size.width < 760;
   const isWide = size.width >= 900;
-  return { ...size, isCompact, isWide, panelColumnCount: isCompact ? 1 : size.width >= 940 ? 3 : 2 };
+  return {
+    ...size,
+    isCompact,
+    isWide,
+    isLarge: size.width >= 1140 && size.height >= 700,
+    panelColumnCount: isCompact ? 1 : size.width >= 940 ? 3 : 2,
+  };
 }

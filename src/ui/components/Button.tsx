@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
+import { useOverlays } from '../dialogs/overlays';
 import { CORNER_RADIUS, SPACING, usePalette, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -25,6 +27,17 @@ export type Action = {
 
 type ButtonProps = Action & { isLabelHidden?: boolean; style?: StyleProp<ViewStyle> };
 
+/** A spinner, except while the action only waits for the user to answer a dialog. */
+function PendingIcon({ icon, color }: { icon: IconName; color: ColorName }): ReactNode {
+  const palette = usePalette();
+  const isDialogOpen = useStore(useOverlays().store, (state) => state.dialogs.length > 0);
+  return isDialogOpen ? (
+    <Icon name={icon} color={color} />
+  ) : (
+    <ActivityIndicator aria-hidden color={palette[color]} style={styles.spinner} />
+  );
+}
+
 export function Button(props: ButtonProps): ReactNode {
   const { label, icon, variant = 'secondary', isDisabled, isLabelHidden, onPress, style } = props;
   const palette = usePalette();
@@ -38,7 +51,7 @@ export function Button(props: ButtonProps): ReactNode {
     >
       {(isPending) => (
         <>
-          {icon && isPending && <ActivityIndicator aria-hidden color={palette[content]} style={styles.spinner} />}
+          {icon && isPending && <PendingIcon icon={icon} color={content} />}
           {icon && !isPending && <Icon name={icon} color={content} />}
           {!isLabelHidden && (
             <AppText variant="control" color={content} style={styles.label}>

@@ -4,7 +4,7 @@ import { CORNER_RADIUS, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Stack';
 
-type SlotHeadingProps = { slot: number; title: string; subtitle?: ReactNode; children?: ReactNode };
+type SlotHeadingProps = { slot: number; title: ReactNode; subtitle?: ReactNode; children?: ReactNode };
 
 /** The slot number and a title, with `children` at the end of the row. */
 export function SlotHeading({ slot, title, subtitle, children }: SlotHeadingProps): ReactNode {
@@ -16,8 +16,8 @@ export function SlotHeading({ slot, title, subtitle, children }: SlotHeadingProp
         </AppText>
       </View>
       <Column isFlexible>
-        <AppText variant="strong">{title}</AppText>
-        {Boolean(subtitle) && <AppText color="mutedText">{subtitle}</AppText>}
+        {typeof title === 'string' ? <AppText variant="strong">{title}</AppText> : title}
+        {typeof subtitle === 'string' ? <AppText color="mutedText">{subtitle}</AppText> : subtitle}
       </Column>
       {children}
     </Row>

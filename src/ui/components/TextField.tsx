@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { CORNER_RADIUS, SPACING, TOUCH_SIZE, TYPE_SCALE, usePalette } from '../theme';
 import { AppText } from './AppText';
@@ -18,7 +18,11 @@ export type TextFieldProps = Omit<TextInputProps, 'onPress'> & {
 
 export function TextField({ label, error, hint, unit, accessory, style, ...inputProps }: TextFieldProps): ReactNode {
   const palette = usePalette();
-  const colors = { backgroundColor: palette.inset, borderColor: error ? palette.danger : palette.outline };
+  const [isFocused, setIsFocused] = useState(false);
+  const colors = {
+    backgroundColor: isFocused ? palette.selection : palette.inset,
+    borderColor: error ? palette.danger : palette[isFocused ? 'text' : 'outline'],
+  };
   const content = (
     <>
       <TextInput
@@ -30,6 +34,8 @@ export function TextField({ label, error, hint, unit, accessory, style, ...input
         disableFullscreenUI
         placeholderTextColor={palette.mutedText}
         {...inputProps}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, inputProps.multiline && styles.multiline, { color: palette.text }, style]}
       />
       {unit !== undefined && (
@@ -80,7 +86,9 @@ const styles = StyleSheet.create({
     // The touch target includes the frame's border, so a field is as high as a button.
     margin: -2,
     paddingHorizontal: SPACING.medium,
-    borderRadius: CORNER_RADIUS,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontFamily: TYPE_SCALE.input.fontFamily,
     fontSize: TYPE_SCALE.input.fontSize,
   },

@@ -14,11 +14,13 @@ import { useOverlays } from '../../dialogs/overlays';
 import { useDialogs } from '../../dialogs/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
+import { useLayout } from '../../layout';
 import { GaugeDetailsDialog } from './GaugeDetailsDialog';
 
 function AssignedSlot({ slot, status }: { slot: number; status: SlotStatus }): ReactNode {
   const { gauge, linkState, rssiDbm } = status;
   const { gauges, session } = useServices();
+  const { isLarge } = useLayout();
   const overlays = useOverlays();
   const dialogs = useDialogs();
   const isOverdue = isCalibrationOverdue(gauge.calibrationDueDate, useToday());
@@ -43,7 +45,7 @@ function AssignedSlot({ slot, status }: { slot: number; status: SlotStatus }): R
         <LinkStatus linkState={linkState} />
       </SlotHeading>
       <Column gap="tiny" isGrowing>
-        <LivePressure slot={slot} variant="figure" />
+        <LivePressure slot={slot} variant={isLarge ? 'readout' : 'figure'} />
         <Row isWrapping gap="medium">
           <Status icon="signal" label={rssiDbm === null ? 'Signal –' : `Signal ${rssiDbm} dBm`} />
           <Status

@@ -12,6 +12,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useLayout } from '../../layout';
 import type { ScreenProps } from '../../routes';
+import { GaugeStrip } from './GaugeStrip';
 import { Tile } from './Tile';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
@@ -71,6 +72,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           actions={[{ label: 'Make room', onPress: () => navigation.navigate('Records', { isFreeingStorage: true }) }]}
         />
       )}
+      {!isCompact && <GaugeStrip />}
       <Grid columnCount={isCompact ? 1 : testTiles.length} cells={testTiles} />
       <Grid
         columnCount={isCompact ? 1 : 3}

@@ -20,9 +20,8 @@ type TileProps = {
 
 export function Tile({ icon, label, caption, warning, isPrimary, onPress }: TileProps): ReactNode {
   const palette = usePalette();
-  const { isCompact, width, height } = useLayout();
+  const { isCompact, isLarge } = useLayout();
   const color = isPrimary ? 'onAccent' : 'text';
-  const isLarge = width >= 1100 && height >= 700;
   return (
     <View style={[styles.tile, { borderColor: isPrimary ? palette.onAccent : palette.outline }]}>
       <Touchable

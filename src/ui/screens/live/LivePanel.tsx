@@ -21,7 +21,7 @@ import { useDialogs } from '../../dialogs/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { useUnit } from '../../hooks/useUnit';
 import { useLayout } from '../../layout';
-import { SPACING, usePalette } from '../../theme';
+import { SPACING, TOUCH_SIZE, usePalette } from '../../theme';
 import { LostSharePie } from './LostSharePie';
 
 const STATE_STYLES: Record<MeasurementState, Omit<StatusProps, 'label'>> = {
@@ -80,7 +80,7 @@ function DropMeter({ progress, status }: PartProps): ReactNode {
 }
 
 function formatTimes({ progress, status }: PartProps): string {
-  const elapsedText = `${formatDuration(status.holdElapsedMs ?? progress.elapsedMs)} elapsed`;
+  const elapsedText = `${formatDuration(Math.floor((status.holdElapsedMs ?? progress.elapsedMs) / 1000) * 1000)} elapsed`;
   if (progress.outcome || status.remainingMs === null) return elapsedText;
   return `${elapsedText} · ${formatDuration(Math.ceil(status.remainingMs / 1000) * 1000)} left`;
 }
@@ -146,7 +146,7 @@ export function LivePanel({ pointIndex }: { pointIndex: number }): ReactNode {
         {outcome ? (
           <VerdictChip verdict={outcome.verdict} />
         ) : (
-          <Button label="Stop" variant="danger" onPress={stopPoint} />
+          <Button label="Stop" style={styles.stopButton} variant="danger" onPress={stopPoint} />
         )}
       </Row>
     </Panel>
@@ -157,5 +157,6 @@ const styles = StyleSheet.create({
   panel: { gap: SPACING.tiny, paddingVertical: SPACING.small, borderWidth: 2 },
   spread: { justifyContent: 'space-between', rowGap: 0 },
   baseline: { alignItems: 'baseline' },
-  footer: { minHeight: 64 },
+  footer: { minHeight: TOUCH_SIZE },
+  stopButton: { minWidth: '26%' },
 });

@@ -57,7 +57,7 @@ export function RecordsScreen({ navigation, route }: ScreenProps<'Records'>): Re
     const { printAction, reportAction, csvAction, archiveAction, deleteAction } = actions;
     if (recordCount === 0) return { primaryAction: { label: 'New measurement', icon: 'play', onPress: openNewTest } };
     if (selectedIds.length === 0) {
-      const hint = isFreeingStorage ? 'Select the old ones to archive.' : 'Select some to print, report or delete.';
+      const hint = isFreeingStorage ? 'Select the old ones to archive.' : 'Tick those to print, report or delete.';
       return {
         status: `${formatCount(matches.length, 'record')}. ${hint}`,
         primaryAction: isFreeingStorage

@@ -18,21 +18,32 @@ export function PointResult({ session, point, outcome }: PointResultProps): Reac
   const isSingleRow = useLayout().width >= 1200;
   const meterNumber = getMeterNumber(session, point);
   const temperatureText = formatTemperatures(outcome);
-  const subtitle = [point.label && point.gaugeSerial, meterNumber && `Meter ${meterNumber}`].filter(Boolean).join('\n');
   const figures = <OutcomeFigures outcome={outcome} parameters={session} unit={useUnit()} />;
   return (
     <Panel aria-label={`Slot ${point.slot}`} style={styles.panel}>
-      <SlotHeading slot={point.slot} title={point.label ?? point.gaugeSerial} subtitle={subtitle}>
+      <SlotHeading
+        slot={point.slot}
+        title={point.label ?? point.gaugeSerial}
+        subtitle={point.label && point.gaugeSerial}
+      >
         {isSingleRow && <Column style={styles.figures}>{figures}</Column>}
         <Column style={isSingleRow && styles.verdict}>
           <VerdictChip verdict={outcome.verdict} />
         </Column>
       </SlotHeading>
       {!isSingleRow && figures}
-      {temperatureText !== null && <Status icon="thermometer" label={`Temperature ${temperatureText}`} />}
-      <OutcomeRemarks outcome={outcome} parameters={session} />
+      <Row isWrapping gap="large" style={styles.remarks}>
+        <OutcomeRemarks outcome={outcome} parameters={session} />
+        {meterNumber !== null && <Status icon="counter" label={`Meter ${meterNumber}`} />}
+        {temperatureText !== null && <Status icon="thermometer" label={`Temperature ${temperatureText}`} />}
+      </Row>
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ panel: { gap: SPACING.tiny }, figures: { width: 340 }, verdict: { minWidth: 184 } });
+const styles = StyleSheet.create({
+  panel: { gap: SPACING.tiny, paddingBottom: SPACING.small },
+  remarks: { rowGap: SPACING.tiny },
+  figures: { width: 340 },
+  verdict: { minWidth: 184 },
+});
