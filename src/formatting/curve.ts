@@ -32,7 +32,7 @@ type CurveInput = {
   fontSize: number;
 };
 
-export type CurveGeometry = {
+type CurveGeometry = {
   /** Edge coordinates. They leave one text line above, two below, and the width of the tick labels on the left. */
   plot: { left: number; top: number; right: number; bottom: number };
   /** SVG path data with one subpath for each segment between gaps. */
