@@ -1,13 +1,13 @@
 import { createMeasurementProgress, getSamples } from '../src/domain/measurement/progress';
 import { reduceMeasurement } from '../src/domain/measurement/reducer';
 import type { MeasurementOutcome, Sample, TestParameters } from '../src/domain/model';
+import { RESOLUTION_PA } from './fakes/FakeGauge';
 
 export type SampleCurve = { outcome: MeasurementOutcome; samples: readonly Sample[]; durationMs: number };
 
 /** Returns an integer from `min` to `max`, both included. */
 export type RandomIntegerSource = (min: number, max: number) => number;
 
-const RESOLUTION_PA = 100;
 const GAP_DURATION_MS = 12_000;
 
 /** `dropPercents` bounds the drop over a full hold, as a percentage of the allowed drop. */

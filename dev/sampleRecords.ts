@@ -26,7 +26,12 @@ export type SampleOptions = {
   dayCount?: number;
 };
 
-type SampleDependencies = { clock: Clock; database: Database; fileStore: Pick<FileStore, 'writeFile'> };
+type SampleDependencies = {
+  clock: Clock;
+  database: Database;
+  fileStore: Pick<FileStore, 'writeFile'>;
+  onProgress?: (fraction: number) => Promise<void>;
+};
 type SampleTest = { session: Session; measurements: Omit<MeasurementWithSamples, 'recordNumber'>[]; photos: Photo[] };
 
 const MINUTE_MS = 60_000;
@@ -136,13 +141,16 @@ function createSeededUuid(getRandomInteger: RandomIntegerSource): string {
  * `records.reloadRecords()`. Rejects with code `storageFull` at the record cap.
  */
 export async function insertSampleRecords(
-  { clock, database, fileStore }: SampleDependencies,
+  { clock, database, fileStore, onProgress }: SampleDependencies,
   options: SampleOptions,
 ): Promise<void> {
   const generator = mersenne(options.seed ?? 1);
   const getRandomInteger: RandomIntegerSource = (min, max) => uniformInt(generator, min, max);
   const createUuid = (): string => createSeededUuid(getRandomInteger);
+  let insertedCount = 0;
   for (const test of generateTests(clock, options, getRandomInteger)) {
+    await onProgress?.(insertedCount / options.recordCount);
+    insertedCount += test.measurements.length;
     for (const { path } of test.photos) await fileStore.writeFile(path, options.photoBytes ?? new Uint8Array());
     await database.runTransaction(async (transaction) => {
       const measurements = await assignRecordNumbers(transaction, test.measurements, createUuid);

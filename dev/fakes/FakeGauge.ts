@@ -13,6 +13,7 @@ export type FakeGaugeState = {
 
 export type TraceReading = readonly [elapsedMs: number, pressurePa: number];
 
+export const RESOLUTION_PA = 100;
 const READING_INTERVAL_MS = 1_000;
 const STRONG_RSSI_DBM = -56;
 const WEAK_RSSI_DBM = -94;
@@ -37,8 +38,9 @@ export class FakeGauge {
 
   getState(): FakeGaugeState {
     const elapsedMinutes = (this.clock.getMonotonicTimeMs() - this.updatedAtMs) / 60_000;
-    const leakedPa = Math.min(this.state.leakPaPerMinute * elapsedMinutes, Math.max(this.state.pressurePa, 0));
-    return { ...this.state, pressurePa: Math.round(this.state.pressurePa - leakedPa) };
+    const { pressurePa, leakPaPerMinute } = this.state;
+    const leakedPa = Math.round((leakPaPerMinute * elapsedMinutes) / RESOLUTION_PA) * RESOLUTION_PA;
+    return { ...this.state, pressurePa: pressurePa - Math.min(leakedPa, Math.max(pressurePa, 0)) };
   }
 
   getRssiDbm(): number {

@@ -1,6 +1,6 @@
 import type { GaugeDescriptor } from '../../src/domain/model';
 import type { GaugeEvent, GaugeSource } from '../../src/ports/GaugeSource';
-import { FakeGauge, type FakeGaugeState, type TraceReading } from './FakeGauge';
+import { FakeGauge, RESOLUTION_PA, type FakeGaugeState, type TraceReading } from './FakeGauge';
 import { simulateScan, type FakeRadioDependencies } from './simulateScan';
 
 /** At the default 5 kPa in 1 minute, the third and the fifth gauge fail and the others pass. */
@@ -18,7 +18,7 @@ const GAUGE_PROFILES = [
     modelName: 'Simulated gauge',
     serial: `WM00${12345 + index}`,
     isSerialReported: true,
-    resolutionPa: 100,
+    resolutionPa: RESOLUTION_PA,
   },
 }));
 

@@ -40,20 +40,25 @@ export function createSimulator(): Simulator {
   });
 
   async function addSampleRecords(options: SampleOptions): Promise<number> {
-    const { records, session } = await services;
-    const freeCount = MAX_RECORD_COUNT - records.store.getState().recordCount - session.store.getState().points.length;
+    const { records, session, tasks } = await services;
+    const initialCount = records.store.getState().recordCount;
+    const freeCount = MAX_RECORD_COUNT - initialCount - session.store.getState().points.length;
     const recordCount = Math.max(0, Math.min(options.recordCount, freeCount));
     const photo = await encodePhoto(store.getState().cameraScene.picture);
     const photoBytes = new Uint8Array(await photo.arrayBuffer());
     // Ids derive from the seed, so each call needs its own.
     const seed = Math.floor(Math.random() * 2 ** 31);
     const database = createDatabase(await openDatabase());
-    try {
-      await insertSampleRecords({ clock, database, fileStore }, { seed, photoBytes, ...options, recordCount });
-    } finally {
-      await records.reloadRecords();
-    }
-    return recordCount;
+    const label = 'Adding sample records';
+    // A task waits for the start-up cleanup, which would delete photos that no record refers to yet.
+    await tasks.runTask(label, ({ reportProgress }) => {
+      const onProgress = (fraction: number): Promise<void> => reportProgress({ label, fraction });
+      const dependencies = { clock, database, fileStore, onProgress };
+      return insertSampleRecords(dependencies, { seed, photoBytes, ...options, recordCount }).finally(() =>
+        records.reloadRecords(),
+      );
+    });
+    return records.store.getState().recordCount - initialCount;
   }
 
   return { services, store, gauges, printerSink, fileStore, addSampleRecords };

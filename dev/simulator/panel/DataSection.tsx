@@ -17,7 +17,7 @@ export function DataSection({ simulator }: { simulator: Simulator }): ReactNode 
 
   async function addRecords(): Promise<string> {
     const addedCount = await simulator.addSampleRecords(options);
-    return `Added ${formatCount(addedCount, 'record')}.${addedCount < options.recordCount ? ' No more fit.' : ''}`;
+    return `Added ${addedCount} of ${formatCount(options.recordCount, 'record')}. The app stores at most ${MAX_RECORD_COUNT}.`;
   }
 
   return (

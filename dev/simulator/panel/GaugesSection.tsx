@@ -16,8 +16,8 @@ function GaugeFields({ simulator, gauge }: { simulator: Simulator; gauge: GaugeD
   const source = useStore(store, (state) => state.pressureSources[gauge.id]);
   const [state, setState] = useState(() => gauges.getGaugeState(gauge.id));
   const sourceOptions = [
-    { label: 'Refill to the target', source: undefined },
-    { label: 'Keep the pressure', source: 'manual' as const },
+    { label: 'Refill', source: undefined },
+    { label: 'No refill', source: 'manual' as const },
     ...traces.map((trace) => ({ label: `Play ${trace.name}`, source: trace })),
   ];
 

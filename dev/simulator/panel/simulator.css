@@ -34,20 +34,20 @@
 .simulator * {
   box-sizing: border-box;
 }
-.simulator :is(h2, p, figure, fieldset) {
+.simulator :where(h2, p, figure, fieldset) {
   margin: 0;
 }
 .simulator h2 {
   font-size: 15px;
 }
-.simulator :is(p, figcaption, .field) {
+.simulator :where(p, figcaption, .field) {
   color: #c3c8d6;
   overflow-wrap: anywhere;
 }
 .simulator [role='alert'] {
   color: #ffb4ab;
 }
-.simulator :is(button, select, input[type='number']) {
+.simulator :where(button, select, input[type='number']) {
   min-height: 32px;
   padding: 4px 8px;
   border: 1px solid #7b8398;
@@ -96,7 +96,7 @@
   flex: 1;
   overflow-y: auto;
 }
-.simulator :is(section, fieldset) {
+.simulator :where(section, fieldset) {
   display: flex;
   flex-direction: column;
   gap: 8px;
