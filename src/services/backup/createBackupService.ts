@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../domain/AppError';
 import { TEMPORARY_DIRECTORY } from '../../ports/FileStore';
+import { createBackupError } from '../../storage/backup/backupErrors';
 import { readLastBackupTime, writeLastBackupTime } from '../../storage/backup/backupRepository';
 import { deleteFiles } from '../../storage/fileCleanup';
 import { countRecordsWithoutBackup } from '../../storage/recordRepository';
@@ -101,11 +102,8 @@ export async function createBackupService(dependencies: BackupDependencies): Pro
         if (!archive || !(await verifySentArchive(task, archive))) return null;
         const archivedIds = await database.runTransaction((transaction) => markArchivedRecords(transaction, archive));
         if (archivedIds.length < archive.records.length) {
-          throw new AppError({
-            code: 'recordsChanged',
-            message: `Only ${archivedIds.length} of recordCount=${archive.records.length} records are unchanged`,
-            userMessage: 'A record was changed while it was being archived, so no record was deleted. Try again.',
-          });
+          const message = `Only ${archivedIds.length} of recordCount=${archive.records.length} records are unchanged`;
+          throw createBackupError('recordsChanged', message);
         }
         await records.deleteRecords(archivedIds);
         return summarizeArchive(archive);

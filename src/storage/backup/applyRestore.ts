@@ -1,4 +1,4 @@
-import type { Photo, SessionDetail } from '../../domain/model';
+import type { Photo } from '../../domain/model';
 import type { FileStore } from '../../ports/FileStore';
 import type { SqlExecutor } from '../../ports/SqlExecutor';
 import type { Database } from '../database';
@@ -13,8 +13,9 @@ import {
   updateMeasurementTexts,
   updateSessionTexts,
 } from '../recordRepository';
-import { getPhotoEntryName } from './archiveFormat';
+import { getPhotoEntryName, type ArchivedSession } from './archiveFormat';
 import { readListedEntries, readSessions, type Archive, type ProgressCallback } from './archiveReader';
+import { createBackupError } from './backupErrors';
 import { mergeConfiguration, updatePhotoPath } from './backupRepository';
 import { mergeSession } from './merge';
 import type { RestorePlan } from './restorePlan';
@@ -29,12 +30,22 @@ type RestoreRequest = {
   onRecordProgress: ProgressCallback;
 };
 
-/** `incoming.photos` holds only the photos whose files this restore wrote. */
-async function writeMergedSession(transaction: SqlExecutor, incoming: SessionDetail): Promise<RestoreCounts> {
+async function writeMergedSession(
+  transaction: SqlExecutor,
+  incoming: ArchivedSession,
+  { photoPaths }: RestorePlan,
+): Promise<RestoreCounts> {
+  const writtenPhotos = incoming.photos.flatMap((photo): Photo[] => {
+    const path = photoPaths.get(getPhotoEntryName(photo.id));
+    return path === undefined ? [] : [{ ...photo, path }];
+  });
   const local = await readSessionDetail(transaction, incoming.session.id);
   if (!local) {
+    if (writtenPhotos.length < incoming.photos.length) {
+      throw createBackupError('recordsChanged', `sessionId=${incoming.session.id} was deleted after planRestore`);
+    }
     const measurementIds = incoming.measurements.map(({ id }) => id);
-    await insertSessionDetail(transaction, incoming);
+    await insertSessionDetail(transaction, { ...incoming, photos: writtenPhotos });
     await markRecordsBackedUp(transaction, measurementIds);
     return { addedRecordCount: measurementIds.length, updatedRecordCount: 0 };
   }
@@ -44,7 +55,7 @@ async function writeMergedSession(transaction: SqlExecutor, incoming: SessionDet
   if (merge.addedEdits.some((edit) => edit.measurementId === null))
     await updateSessionTexts(transaction, merge.session);
   for (const measurement of merge.updatedMeasurements) await updateMeasurementTexts(transaction, measurement);
-  for (const photo of incoming.photos) {
+  for (const photo of writtenPhotos) {
     if (local.photos.some(({ id }) => id === photo.id)) await updatePhotoPath(transaction, photo);
     else await insertPhotos(transaction, [photo]);
   }
@@ -72,11 +83,7 @@ export async function applyRestore(
       const totals: RestoreCounts = { addedRecordCount: 0, updatedRecordCount: 0 };
       await mergeConfiguration(transaction, plan.configuration, shouldReplaceSettings);
       for await (const archivedSession of readSessions(archive, onRecordProgress)) {
-        const photos = archivedSession.photos.flatMap((photo): Photo[] => {
-          const path = plan.photoPaths.get(getPhotoEntryName(photo.id));
-          return path === undefined ? [] : [{ ...photo, path }];
-        });
-        const counts = await writeMergedSession(transaction, { ...archivedSession, photos });
+        const counts = await writeMergedSession(transaction, archivedSession, plan);
         totals.addedRecordCount += counts.addedRecordCount;
         totals.updatedRecordCount += counts.updatedRecordCount;
       }

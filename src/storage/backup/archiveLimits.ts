@@ -9,17 +9,17 @@ const MAX_ENTRY_COUNT = 20_000;
 /** DEFLATE shrinks samples and reports about tenfold at best, and a decompression bomb a thousandfold. */
 const MAX_COMPRESSION_RATIO = 100;
 
-/** Returns a function that takes each entry in turn and throws once the archive exceeds a limit. */
-export function createLimitChecker(zipSizeBytes = Infinity): (name: string, sizeBytes: number) => void {
+export function assertEntryCount(entryCount: number): void {
+  if (entryCount <= MAX_ENTRY_COUNT) return;
+  throw createTooLargeError(`entryCount=${entryCount}`, `it holds more than ${MAX_ENTRY_COUNT} files`);
+}
+
+/** Returns a function that takes each entry in turn and throws once the archive exceeds a size limit. */
+export function createSizeChecker(zipSizeBytes = Infinity): (name: string, sizeBytes: number) => void {
   const maxExpandedBytes = Math.max(MAX_ENTRY_BYTES, zipSizeBytes * MAX_COMPRESSION_RATIO);
-  let entryCount = 0;
   let totalBytes = 0;
   return (name, sizeBytes) => {
-    entryCount += 1;
     totalBytes += sizeBytes;
-    if (entryCount > MAX_ENTRY_COUNT) {
-      throw createTooLargeError(`entryCount=${entryCount}`, `it holds more than ${MAX_ENTRY_COUNT} files`);
-    }
     if (sizeBytes > MAX_ENTRY_BYTES) {
       const reason = `a file inside it is over ${MAX_ENTRY_BYTES / 1e6} MB`;
       throw createTooLargeError(`sizeBytes=${sizeBytes} of entry ${name}`, reason);

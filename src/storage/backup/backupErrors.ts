@@ -8,6 +8,7 @@ const USER_MESSAGES = {
   backupNewer: 'This backup was made by a newer version of the app. Update the app, then restore it.',
   backupAmbiguous: 'This file holds more than one backup. Unzip it on a computer and zip each backup on its own.',
   backupUnsafe: 'This file holds a file name that points outside the backup. Use the original backup file.',
+  recordsChanged: 'A record was changed in the meantime, so nothing was restored or deleted. Try again.',
   backupUnsupported:
     'This ZIP file is split or compressed in a way that the app cannot read. Unzip it on a computer and zip it again with the standard settings.',
 };

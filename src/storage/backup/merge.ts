@@ -41,11 +41,11 @@ export function mergeSession<Incoming extends Measurement>(
   const addedEdits = excludeById(incoming.edits, local.edits);
   const localOnlyEdits = excludeById(local.edits, incoming.edits);
 
-  function mergeTexts<Entity>(
+  function mergeTexts<Entity, Field extends EditableField & keyof Entity>(
     localEntity: Entity,
     incomingEntity: Entity,
     measurementId: string | null,
-    fields: (EditableField & keyof Entity)[],
+    fields: Field[],
   ): Entity {
     const merged = { ...localEntity };
     for (const field of fields) {

@@ -5,6 +5,7 @@ import type { Database } from '../database';
 import { readPhotoPaths, readSessionIds, readSessionPhotos } from '../recordRepository';
 import { getPhotoEntryName, getSessionEntryName, type Configuration } from './archiveFormat';
 import { verifyArchive, type Archive, type ProgressCallback } from './archiveReader';
+import { createDamagedEntryError } from './backupErrors';
 
 /** Until the commit, SQLite holds new rows in its write-ahead log as well as in the database file. */
 const DATABASE_COPY_COUNT = 2;
@@ -39,9 +40,13 @@ export async function planRestore(
   const configuration = await verifyArchive(archive, onProgress, ({ session, measurements, photos }) =>
     database.runRead(async (executor) => {
       const measurementIds = measurements.map(({ id }) => id);
-      const addedCount = measurements.length - (await readSessionIds(executor, measurementIds)).size;
+      const entryName = getSessionEntryName(session.id);
+      const localSessionIds = [...(await readSessionIds(executor, measurementIds)).values()];
+      if (localSessionIds.some((id) => id !== session.id))
+        throw createDamagedEntryError(entryName, 'holds invalid data');
+      const addedCount = measurements.length - localSessionIds.length;
       addedRecordCount += addedCount;
-      if (addedCount > 0) requiredBytes += DATABASE_COPY_COUNT * (entrySizes.get(getSessionEntryName(session.id)) ?? 0);
+      if (addedCount > 0) requiredBytes += DATABASE_COPY_COUNT * (entrySizes.get(entryName) ?? 0);
 
       const localPhotos = await readSessionPhotos(executor, session.id);
       const lostPhotos = photos.filter(({ id }) =>

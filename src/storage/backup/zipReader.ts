@@ -12,7 +12,7 @@ import {
 } from '@zip.js/zip.js/index-native.js';
 import { AppError } from '../../domain/AppError';
 import type { FileReader } from '../../ports/FileStore';
-import { createLimitChecker, MAX_ENTRY_BYTES } from './archiveLimits';
+import { assertEntryCount, createSizeChecker, MAX_ENTRY_BYTES } from './archiveLimits';
 import { createBackupError, createDamagedEntryError } from './backupErrors';
 import type { EntryDigest } from './zipWriter';
 
@@ -86,17 +86,21 @@ async function classifyDirectoryError(error: Error, reader: RangeReader): Promis
 /** Yields the files of a ZIP archive, with `/` as the separator, and retains none of them. Throws only AppError. */
 export async function* readZipEntries(file: FileReader): AsyncGenerator<ZipEntry> {
   const reader = new RangeReader(file);
-  const checkLimits = createLimitChecker(file.sizeBytes);
+  const checkSize = createSizeChecker(file.sizeBytes);
   const zipReader = new ZipReader(reader, {
     checkCrc32: true,
     normalizeFilename: (name) => name.replace(/\\/g, '/'),
     useWebWorkers: false,
     useCompressionStream: false,
   });
+  let entryCount = 0;
+  // zip.js reveals the entry count only to this callback, and ignores what the callback throws.
+  const onprogress = (_index: number, total: number) => void (entryCount = total);
   try {
-    for await (const entry of zipReader.getEntriesGenerator()) {
+    for await (const entry of zipReader.getEntriesGenerator({ onprogress })) {
+      assertEntryCount(entryCount);
       const { filename: name, uncompressedSize: sizeBytes } = entry;
-      checkLimits(name, sizeBytes);
+      checkSize(name, sizeBytes);
       if (entry.encrypted) throw createBackupError('backupEncrypted', `Entry ${name} is encrypted`);
       if (!entry.directory) yield { name, sizeBytes, crc32: entry.crc32 ?? 0, readBytes: () => readEntryBytes(entry) };
     }

@@ -1,6 +1,6 @@
 import { Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js/index-native.js';
 import type { FileStore } from '../../ports/FileStore';
-import { createLimitChecker } from './archiveLimits';
+import { createSizeChecker } from './archiveLimits';
 
 export type EntryDigest = { name: string; sizeBytes: number; crc32: number };
 export type AddEntry = (name: string, bytes: Uint8Array) => Promise<EntryDigest>;
@@ -13,7 +13,7 @@ export async function writeZipFile<Result>(
 ): Promise<Result> {
   const file = await fileStore.openWriter(path);
   try {
-    const checkLimits = createLimitChecker();
+    const checkSize = createSizeChecker();
     const zipWriter = new ZipWriter(new WritableStream<Uint8Array>({ write: (chunk) => file.appendChunk(chunk) }), {
       level: 0,
       lastModDate: new Date(modifiedAt),
@@ -25,7 +25,7 @@ export async function writeZipFile<Result>(
       useCompressionStream: false,
     });
     const result = await writeEntries(async (name, bytes) => {
-      checkLimits(name, bytes.length);
+      checkSize(name, bytes.length);
       const { crc32 } = await zipWriter.add(name, new Uint8ArrayReader(bytes));
       return { name, sizeBytes: bytes.length, crc32: crc32 ?? 0 };
     });
