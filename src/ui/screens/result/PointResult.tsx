@@ -6,7 +6,7 @@ import { formatTemperatures } from '../../../formatting/labels';
 import { OutcomeFigures, OutcomeRemarks } from '../../components/Figure';
 import { Panel } from '../../components/Panel';
 import { SlotHeading } from '../../components/SlotHeading';
-import { Column } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { Status, VerdictChip } from '../../components/Status';
 import { useUnit } from '../../hooks/useUnit';
 import { useLayout } from '../../layout';
