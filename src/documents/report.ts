@@ -24,7 +24,7 @@ type ReportOptions = {
 const VERDICT_SYMBOLS: Record<Verdict, string> = { pass: '✓', fail: '✕', incomplete: '!' };
 /** In CSS pixels on A4. A single curve spans the page; several share it in two columns. */
 const FULL_CURVE_SIZE = { width: 680, height: 200, fontSize: 10 };
-const HALF_CURVE_SIZE = { width: 332, height: 150, fontSize: 10 };
+const HALF_CURVE_SIZE = { width: 332, height: 138, fontSize: 10 };
 /** More curves follow the signatures, so that the signed page is the one with the verdicts. */
 const MAX_INLINE_CURVE_COUNT = 2;
 const EMPTY_VALUE = '(empty)';

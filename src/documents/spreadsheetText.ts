@@ -8,9 +8,10 @@ const FORMULA_START = /(^|[;\t\r\n])(?=(?:[^\S\t\r\n]|")*[=+\-@＝＋－＠−])
 const MONTH_NAME =
   'jan(?:uary?)?|feb(?:ruary?)?|mar(?:ch)?|märz?|mrz|apr(?:il)?|ma[iy]|jun[ei]?|jul[iy]?|aug(?:ust)?|' +
   'sep(?:t(?:ember)?)?|o[ck]t(?:ober)?|nov(?:ember)?|de[cz](?:ember)?';
-/** The parts of a number, date or time: an exponent or ISO `T`, AM or PM, a month, a digit, a separator or a unit. */
+const WEEKDAY_NAME = '(?:mon|tue|tues|wed|wednes|thu|thurs|fri|sat|satur|sun)(?:day)?(?![a-z])';
+/** The parts of a number, date or time: an exponent or ISO `T`, AM or PM, a name, a digit, a separator or a unit. */
 const VALUE_TOKEN = new RegExp(
-  `\\d\\.?\\s?[et](?=\\s?[+-]?\\d)|\\d\\s?[ap]m$|\\d\\s[ap]$|${MONTH_NAME}|[\\d\\s.,:/()'%$€£¥+\\-年月日時分秒]`,
+  `\\d\\.?\\s?[et](?=\\s?[+-]?\\d)|\\d\\s?[ap]m$|\\d\\s[ap]$|${MONTH_NAME}|${WEEKDAY_NAME}|[\\d\\s.,:/()'%$€£¥+\\-年月日時分秒]`,
   'gi',
 );
 const CONSTANT = /^(?:true|false|wahr|falsch|#n\/a|#[a-z/0]+[!?])$/i;

@@ -53,6 +53,7 @@ test('paper-out on the second slip stops the batch and says how far it got', asy
   const writeJob = jest.spyOn(printerSink, 'writeJob');
   writeJob.mockResolvedValueOnce({ ok: true }).mockResolvedValueOnce({ ok: false, code: 'paperOut' });
   await expect(printing.printRecords(ids)).rejects.toMatchObject({
+    sentCount: 1,
     userMessage: expect.stringMatching(/out of paper.*1 of 3/),
   });
   expect(writeJob).toHaveBeenCalledTimes(2);

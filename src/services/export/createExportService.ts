@@ -2,7 +2,6 @@ import { fromByteArray } from 'base64-js';
 import { encodeRecordsCsv, encodeSamplesCsv } from '../../documents/csv';
 import { getRecordsCsvName, getReportBaseName, getSamplesCsvName } from '../../documents/fileNames';
 import { renderReportHtml } from '../../documents/report';
-import { AppError } from '../../domain/AppError';
 import type { SessionDetail } from '../../domain/model';
 import type { Dependencies } from '../../ports/Dependencies';
 import { TEMPORARY_DIRECTORY } from '../../ports/FileStore';

@@ -8,7 +8,7 @@ import { readPrinter, writePrinter } from '../../storage/printerRepository';
 import { findRecords } from '../export/findRecords';
 import type { RecordService } from '../records/RecordService';
 import type { SettingsService } from '../settings/SettingsService';
-import { createNoPrinterError, createPrintFailedError, type SlipFailure, toScanError } from './printErrors';
+import { createNoPrinterError, PrintFailedError, type SlipFailure, toScanError } from './printErrors';
 import type { PrintingState, PrintService } from './PrintService';
 
 type PrintDependencies = Pick<Dependencies, 'printerSink' | 'textRasterizer'> & {
@@ -66,7 +66,7 @@ export async function createPrintService(dependencies: PrintDependencies): Promi
       if (!slip) return sentCount;
       const failure = await sendSlip(batch.printer, slip);
       adjustPendingCount(-1);
-      if (failure) throw createPrintFailedError(failure, sentCount, slipCount);
+      if (failure) throw new PrintFailedError(failure, sentCount, slipCount);
     }
   }
 

@@ -20,14 +20,20 @@ export function createNoPrinterError(): AppError {
   });
 }
 
-export function createPrintFailedError({ code, cause }: SlipFailure, sentCount: number, slipCount: number): AppError {
-  const progress = sentCount === 0 ? '' : ` Slips sent before that: ${sentCount} of ${slipCount}.`;
-  return new AppError({
-    code: 'printFailed',
-    message: `slip failed with code=${code} at sentCount=${sentCount} of slipCount=${slipCount}`,
-    userMessage: FAILURE_MESSAGES[code] + progress,
-    cause,
-  });
+export class PrintFailedError extends AppError {
+  /** The slips sent before the failure, in the order of the ids given. A retry starts at this index. */
+  readonly sentCount: number;
+
+  constructor({ code, cause }: SlipFailure, sentCount: number, slipCount: number) {
+    const progress = sentCount === 0 ? '' : ` Slips sent before that: ${sentCount} of ${slipCount}.`;
+    super({
+      code: 'printFailed',
+      message: `slip failed with code=${code} at sentCount=${sentCount} of slipCount=${slipCount}`,
+      userMessage: FAILURE_MESSAGES[code] + progress,
+      cause,
+    });
+    this.sentCount = sentCount;
+  }
 }
 
 export function toScanError(cause: unknown): AppError {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 import { encodeRecordsCsv, encodeSamplesCsv } from '../../../src/documents/csv';
 import { escapeSpreadsheetText } from '../../../src/documents/spreadsheetText';
@@ -92,9 +92,12 @@ describe('escapeSpreadsheetText', () => {
   const numbers = ['0012345678901234567', '007', '123456789012', '12E3', '1.50', '1,000', '50%', '$5', '(5)', '１２'];
   const dates = ['1-2', '3/4', '1.2.27', '10:30', '2 PM', 'May 5', '5-Dec', '1月2日', '2027-01-07T10:00:00'];
 
-  test.each([...formulas, ...numbers, ...dates, 'TRUE', '#N/A'])('marks %j as text', (text) => {
-    expect(escapeSpreadsheetText(text)).toBe(`'${text}`);
-  });
+  test.each([...formulas, ...numbers, ...dates, 'Mon 1/2/27', 'Wednesday, May 5, 2027', 'TRUE', '#N/A'])(
+    'marks %j as text',
+    (text) => {
+      expect(escapeSpreadsheetText(text)).toBe(`'${text}`);
+    },
+  );
 
   test.each(['', 'Flat 2', 'Market 5', '12a', 'E12', 'May', '12345678', '1EBZ0100507409', 'KTRW-0041', 'a = b - c'])(
     'leaves %j unchanged',

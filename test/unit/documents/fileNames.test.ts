@@ -1,5 +1,5 @@
 import { Buffer } from 'node:buffer';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatDateRange, getReportBaseName, getSamplesCsvName } from '../../../src/documents/fileNames';
 import { buildDetail, buildRecord, userTextArbitrary } from './fixtures';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { Edit, MeasurementWithSamples, Sample, Session, SessionDetail } from '../../../src/domain/model';
 
 const STARTED_AT = Date.UTC(2027, 0, 7, 13, 5);

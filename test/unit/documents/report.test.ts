@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { renderReportHtml } from '../../../src/documents/report';
 import { buildDetail, buildEdit, buildFivePointDetail, userTextArbitrary } from './fixtures';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { decodeEscPos } from '../../../dev/slip/decodeEscPos';
 import { buildRecordSlip, buildTestSlip, type SlipBlock } from '../../../src/documents/slip/content';
 import { encodeSlip } from '../../../src/documents/slip/encodeSlip';
@@ -6,7 +6,7 @@ import type { PaperWidthMm } from '../../../src/domain/model';
 import { RASTER_LINE_HEIGHT_DOTS } from '../../../src/ports/TextRasterizer';
 import { buildRecord, OUTCOME_WITHOUT_HOLD, userTextArbitrary } from './fixtures';
 
-/** The rasterizer draws a diagonal. In `lines`, a rasterized text takes the position of its first band. */
+/** In `lines`, a rasterized text replaces its first band, which is the one that starts with a black dot. */
 async function printSlip(blocks: SlipBlock[], paperWidthMm: PaperWidthMm = 58) {
   const rasterizedTexts: string[] = [];
   const bytes = await encodeSlip(blocks, paperWidthMm, {
