@@ -1,4 +1,5 @@
 import { formatCount } from '../../formatting/labels';
+import { PrintFailedError } from '../../services/printing/printErrors';
 import { useOverlays } from '../dialogs/overlays';
 import { getUserMessage } from '../errors';
 import { useAppNavigation } from '../routes';
@@ -20,12 +21,13 @@ export function usePrintRecords(): (measurementIds: readonly string[], savedMess
         message: savedMessage,
       });
     } catch (error) {
+      const unsentIds = measurementIds.slice(error instanceof PrintFailedError ? error.sentCount : 0);
       overlays.showNotice({
         tone: 'danger',
         title: 'Print failed — retry from record',
         message: [savedMessage, getUserMessage(error)].filter(Boolean).join('. '),
         actions: [
-          { label: 'Retry', onPress: () => printRecords(measurementIds) },
+          { label: 'Retry', onPress: () => printRecords(unsentIds) },
           { label: 'Open Devices', onPress: () => navigation.navigate('Devices') },
         ],
       });

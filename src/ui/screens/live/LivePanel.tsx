@@ -80,9 +80,9 @@ function DropMeter({ progress, status }: PartProps): ReactNode {
 }
 
 function formatTimes({ progress, status }: PartProps): string {
-  const elapsedText = `${formatDuration(Math.floor((status.holdElapsedMs ?? progress.elapsedMs) / 1000) * 1000)} elapsed`;
+  const elapsedText = `${formatDuration(status.holdElapsedMs ?? progress.elapsedMs)} elapsed`;
   if (progress.outcome || status.remainingMs === null) return elapsedText;
-  return `${elapsedText} · ${formatDuration(Math.ceil(status.remainingMs / 1000) * 1000)} left`;
+  return `${elapsedText} · ${formatDuration(status.remainingMs)} left`;
 }
 
 /** One point of the running test. A reading renders only its own panel again. */
