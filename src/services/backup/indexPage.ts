@@ -31,7 +31,7 @@ td[dir] { white-space: normal; overflow-wrap: anywhere; }
 <h1>Pressure test records</h1>
 <p>{{recordCount}}, saved on {{createdAt}}. Open a record number to see and print its report.
 <a href="{{csvUrl}}">{{csvUrl}}</a> lists the same records for a spreadsheet.<br>
-Keep these files unchanged: the app restores only a complete, unedited backup.</p>
+If a link does not open, extract the whole ZIP file first. The app restores only a complete, unedited backup.</p>
 <label>Find a record <input type="search" placeholder="Record number, date, site or meter number"></label>
 <table>
 <thead><tr><th>Record no.</th><th>Date</th><th>Site</th><th>Point</th><th>Meter no.</th><th>Gauge</th><th class="number">Drop</th><th>Verdict</th></tr></thead>

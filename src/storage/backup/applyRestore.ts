@@ -73,11 +73,11 @@ export async function applyRestore(
 ): Promise<RestoreCounts> {
   const writtenPaths: string[] = [];
   try {
-    for await (const { name, readBytes } of readListedEntries(archive, onPhotoProgress)) {
+    for await (const { name, rereadBytes } of readListedEntries(archive, onPhotoProgress)) {
       const path = plan.photoPaths.get(name);
       if (path === undefined) continue;
       writtenPaths.push(path);
-      await fileStore.writeFile(path, await readBytes());
+      await fileStore.writeFile(path, await rereadBytes());
     }
     return await database.runTransaction(async (transaction) => {
       const totals: RestoreCounts = { addedRecordCount: 0, updatedRecordCount: 0 };

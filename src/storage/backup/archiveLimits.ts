@@ -1,12 +1,12 @@
 import { createTooLargeError } from './backupErrors';
 
-/** Applies to the ZIP file and to the sum of its entries. A full store is about 1 GB. */
-export const MAX_ARCHIVE_BYTES = 8_000_000_000;
+/** Applies to the ZIP file and to the sum of its entries. It fits a FAT32 drive and needs no ZIP64 fields. */
+export const MAX_ARCHIVE_BYTES = 4_000_000_000;
 /** An entry is held in memory whole. A photo or a five-point one-hour Session is under 3 MB. */
 export const MAX_ENTRY_BYTES = 32_000_000;
 /** A full store has 4,204 entries, and macOS adds a metadata entry for each. */
 const MAX_ENTRY_COUNT = 20_000;
-/** DEFLATE shrinks samples and reports about tenfold at best, and a decompression bomb a thousandfold. */
+/** DEFLATE shrinks samples and reports a few times, and a decompression bomb about a thousand times. */
 const MAX_COMPRESSION_RATIO = 100;
 
 export function assertEntryCount(entryCount: number): void {
@@ -15,7 +15,7 @@ export function assertEntryCount(entryCount: number): void {
 }
 
 /** Returns a function that takes each entry in turn and throws once the archive exceeds a size limit. */
-export function createSizeChecker(zipSizeBytes = Infinity): (name: string, sizeBytes: number) => void {
+export function createSizeChecker(zipSizeBytes: number): (name: string, sizeBytes: number) => void {
   const maxExpandedBytes = Math.max(MAX_ENTRY_BYTES, zipSizeBytes * MAX_COMPRESSION_RATIO);
   let totalBytes = 0;
   return (name, sizeBytes) => {

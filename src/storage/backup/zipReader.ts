@@ -14,15 +14,14 @@ import { AppError } from '../../domain/AppError';
 import type { FileReader } from '../../ports/FileStore';
 import { assertEntryCount, createSizeChecker, MAX_ENTRY_BYTES } from './archiveLimits';
 import { createBackupError, createDamagedEntryError } from './backupErrors';
-import type { EntryDigest } from './zipWriter';
+import { END_RECORD_BYTES, LOCAL_HEADER_SIGNATURE, type EntryDigest } from './zipWriter';
 
 export type ZipEntry = EntryDigest & {
   /** Rejects unless the content matches `sizeBytes` and `crc32`. */
   readBytes(): Promise<Uint8Array>;
+  /** For an entry that `readBytes` has accepted. It skips the CRC, which is most of the time of a read. */
+  rereadBytes(): Promise<Uint8Array>;
 };
-
-const LOCAL_HEADER_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-const END_OF_CENTRAL_DIRECTORY_BYTES = 22;
 
 class RangeReader extends Reader<FileReader> {
   private readonly file: FileReader;
@@ -49,7 +48,7 @@ class RangeReader extends Reader<FileReader> {
   }
 }
 
-async function readEntryBytes(entry: FileEntry): Promise<Uint8Array> {
+async function readEntryBytes(entry: FileEntry, options: { checkCrc32: boolean }): Promise<Uint8Array> {
   const bytes = new Uint8Array(entry.uncompressedSize);
   let offset = 0;
   const output = new WritableStream<Uint8Array>({
@@ -60,7 +59,7 @@ async function readEntryBytes(entry: FileEntry): Promise<Uint8Array> {
     },
   });
   try {
-    await entry.getData(output);
+    await entry.getData(output, options);
     return bytes;
   } catch (error) {
     if (error instanceof AppError) throw error;
@@ -79,7 +78,7 @@ async function classifyDirectoryError(error: Error, reader: RangeReader): Promis
   const header = await reader.readUint8Array(0, LOCAL_HEADER_SIGNATURE.length);
   const hasZipHeader = header.every((byte, index) => byte === LOCAL_HEADER_SIGNATURE[index]);
   if (!hasZipHeader) return createBackupError('backupForeign', message, error);
-  const isTruncated = message === ERR_EOCDR_NOT_FOUND || reader.size < END_OF_CENTRAL_DIRECTORY_BYTES;
+  const isTruncated = message === ERR_EOCDR_NOT_FOUND || reader.size < END_RECORD_BYTES;
   return createBackupError(isTruncated ? 'backupTruncated' : 'backupDamaged', message, error);
 }
 
@@ -88,7 +87,8 @@ export async function* readZipEntries(file: FileReader): AsyncGenerator<ZipEntry
   const reader = new RangeReader(file);
   const checkSize = createSizeChecker(file.sizeBytes);
   const zipReader = new ZipReader(reader, {
-    checkCrc32: true,
+    // This check retains 3 kB per entry read. The size limits already bound what overlapping entries can expand to.
+    checkOverlappingEntry: false,
     normalizeFilename: (name) => name.replace(/\\/g, '/'),
     useWebWorkers: false,
     useCompressionStream: false,
@@ -102,7 +102,14 @@ export async function* readZipEntries(file: FileReader): AsyncGenerator<ZipEntry
       const { filename: name, uncompressedSize: sizeBytes } = entry;
       checkSize(name, sizeBytes);
       if (entry.encrypted) throw createBackupError('backupEncrypted', `Entry ${name} is encrypted`);
-      if (!entry.directory) yield { name, sizeBytes, crc32: entry.crc32 ?? 0, readBytes: () => readEntryBytes(entry) };
+      if (entry.directory) continue;
+      yield {
+        name,
+        sizeBytes,
+        crc32: entry.crc32 ?? 0,
+        readBytes: () => readEntryBytes(entry, { checkCrc32: true }),
+        rereadBytes: () => readEntryBytes(entry, { checkCrc32: false }),
+      };
     }
   } catch (error) {
     throw error instanceof AppError ? error : await classifyDirectoryError(error as Error, reader);

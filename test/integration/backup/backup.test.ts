@@ -133,6 +133,11 @@ describe('a backup', () => {
     ]);
   });
 
+  test('is refused if a restore would refuse its size', async () => {
+    app.dependencies.fileStore.files.set(source.newerTest.photos[0]!.path, new Uint8Array(32_000_001));
+    await expect(backUpApp(app)).rejects.toMatchObject({ code: 'backupTooLarge' });
+  });
+
   test('keeps both reports of two tests whose names differ only in case', async () => {
     await app.executeSql("UPDATE sessions SET site = IIF(meterNumber IS NULL, 'mill', 'MILL')");
     await app.executeSql("UPDATE measurements SET recordNumber = 'CFHJ-000' || slot");

@@ -172,9 +172,9 @@ describe('size limits', () => {
       'cannot be read',
     ));
 
-  test('a file over 8 GB is refused before it is copied', async () => {
+  test('a file over 4 GB is refused before it is copied', async () => {
     const importFile = jest.spyOn(app.dependencies.fileTransfer, 'importFile').mockResolvedValue('tooLarge');
-    await expectRefusal(source.bytes, 'backupTooLarge', 'over 8 GB');
-    expect(importFile).toHaveBeenCalledWith(expect.any(String), 8e9);
+    await expectRefusal(source.bytes, 'backupTooLarge', 'over 4 GB');
+    expect(importFile).toHaveBeenCalledWith(expect.any(String), 4e9);
   });
 });

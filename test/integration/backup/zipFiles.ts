@@ -1,4 +1,4 @@
-/** Reads and writes ZIP files without zip.js, so that the app is checked against a second implementation. */
+/** Reads and writes ZIP files without zip.js or the app's writer, so that both are checked against a second implementation. */
 import { crc32, deflateRawSync } from 'node:zlib';
 
 export type ZipFile = {

@@ -50,7 +50,7 @@ async function readFiles(zipBytes: Uint8Array) {
 
 const encodeFiles = (files: typeof FILES) => files.map(({ name, bytes }) => [name, bytes.toString('base64')]);
 
-test("a stored archive is written and read through Expo's streams", async () => {
+test("a stored archive is written, and read back through Expo's streams", async () => {
   expect(TransformStream).not.toBe(NodeTransformStream);
   const fileStore = new MemoryFileStore();
   await writeZipFile(fileStore, { path: PATH, modifiedAt: Date.UTC(2027, 0) }, async (addEntry) => {
