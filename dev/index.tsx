@@ -14,6 +14,7 @@ window.simulator = simulator;
 function DevRoot(): ReactNode {
   return (
     <div className="dev-root">
+      <link rel="icon" href="data:," />
       <div className="dev-app">
         <App services={simulator.services} CameraPreview={CameraPreview} />
       </div>

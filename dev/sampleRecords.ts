@@ -151,7 +151,7 @@ export async function insertSampleRecords(
   for (const test of generateTests(clock, options, getRandomInteger)) {
     await onProgress?.(insertedCount / options.recordCount);
     insertedCount += test.measurements.length;
-    for (const { path } of test.photos) await fileStore.writeFile(path, options.photoBytes ?? new Uint8Array());
+    await Promise.all(test.photos.map(({ path }) => fileStore.writeFile(path, options.photoBytes ?? new Uint8Array())));
     await database.runTransaction(async (transaction) => {
       const measurements = await assignRecordNumbers(transaction, test.measurements, createUuid);
       await insertSessionDetail(transaction, { ...test, measurements, edits: [] });

@@ -1,4 +1,4 @@
-import type { FileStore } from '../../src/ports/FileStore';
+import type { FileStore, FileWriter } from '../../src/ports/FileStore';
 
 /** The browser adapters exchange whole files as Blobs, which stay on disk. */
 export interface BlobFileStore extends FileStore {
@@ -8,8 +8,28 @@ export interface BlobFileStore extends FileStore {
   deleteDirectory(directory: string): Promise<void>;
 }
 
-async function openDirectory(directory: string): Promise<FileSystemDirectoryHandle> {
-  return (await navigator.storage.getDirectory()).getDirectoryHandle(directory, { create: true });
+/** Each write is a round trip to the browser process, so chunks are collected up to this size. */
+const WRITE_BUFFER_BYTES = 2 ** 20;
+
+function createBufferedWriter(writable: FileSystemWritableFileStream): FileWriter {
+  let chunks: Uint8Array<ArrayBuffer>[] = [];
+  let bufferedBytes = 0;
+
+  function flushChunks(): Promise<void> {
+    const blob = new Blob(chunks);
+    chunks = [];
+    bufferedBytes = 0;
+    return writable.write(blob);
+  }
+
+  return {
+    async appendChunk(chunk) {
+      chunks.push(chunk.slice());
+      bufferedBytes += chunk.length;
+      if (bufferedBytes >= WRITE_BUFFER_BYTES) await flushChunks();
+    },
+    closeFile: () => flushChunks().then(() => writable.close()),
+  };
 }
 
 function splitPath(path: string): { directory: string; fileName: string } {
@@ -17,20 +37,8 @@ function splitPath(path: string): { directory: string; fileName: string } {
   return { directory: path.slice(0, separatorIndex), fileName: path.slice(separatorIndex + 1) };
 }
 
-async function openFile(path: string, options?: FileSystemGetFileOptions): Promise<FileSystemFileHandle> {
-  const { directory, fileName } = splitPath(path);
-  return (await openDirectory(directory)).getFileHandle(fileName, options);
-}
-
-const readBlob = async (path: string): Promise<Blob> => (await openFile(path)).getFile();
-const readBytes = async (blob: Blob): Promise<Uint8Array> => new Uint8Array(await blob.arrayBuffer());
-
-async function openWritable(path: string): Promise<FileSystemWritableFileStream> {
-  return (await openFile(path, { create: true })).createWritable();
-}
-
-async function writeBlob(path: string, blob: Blob): Promise<void> {
-  await blob.stream().pipeTo(await openWritable(path));
+async function readBytes(blob: Blob): Promise<Uint8Array> {
+  return new Uint8Array(await blob.arrayBuffer());
 }
 
 function ignoreNotFound(error: DOMException): void {
@@ -39,6 +47,35 @@ function ignoreNotFound(error: DOMException): void {
 
 /** Stores files in the origin private file system. */
 export function createOpfsFileStore(): BlobFileStore {
+  const directoryHandles = new Map<string, FileSystemDirectoryHandle>();
+
+  async function openDirectory(directory: string): Promise<FileSystemDirectoryHandle> {
+    if (!directoryHandles.has(directory)) {
+      const root = await navigator.storage.getDirectory();
+      directoryHandles.set(directory, await root.getDirectoryHandle(directory, { create: true }));
+    }
+    return directoryHandles.get(directory)!;
+  }
+
+  async function openFile(path: string, options?: FileSystemGetFileOptions): Promise<FileSystemFileHandle> {
+    const { directory, fileName } = splitPath(path);
+    return (await openDirectory(directory)).getFileHandle(fileName, options);
+  }
+
+  async function openWritable(path: string): Promise<FileSystemWritableFileStream> {
+    return (await openFile(path, { create: true })).createWritable();
+  }
+
+  async function readBlob(path: string): Promise<Blob> {
+    return (await openFile(path)).getFile();
+  }
+
+  async function writeBlob(path: string, blob: Blob): Promise<void> {
+    const writable = await openWritable(path);
+    await writable.write(blob);
+    await writable.close();
+  }
+
   return {
     readBlob,
     writeBlob,
@@ -52,19 +89,14 @@ export function createOpfsFileStore(): BlobFileStore {
         closeFile: async () => {},
       };
     },
-    async openWriter(path) {
-      const writable = await openWritable(path);
-      return {
-        appendChunk: (chunk) => writable.write(chunk as Uint8Array<ArrayBuffer>),
-        closeFile: () => writable.close(),
-      };
-    },
+    openWriter: async (path) => createBufferedWriter(await openWritable(path)),
     async deleteFile(path) {
       const { directory, fileName } = splitPath(path);
       await (await openDirectory(directory)).removeEntry(fileName).catch(ignoreNotFound);
     },
     async deleteDirectory(directory) {
       await (await navigator.storage.getDirectory()).removeEntry(directory, { recursive: true }).catch(ignoreNotFound);
+      directoryHandles.delete(directory);
     },
     async listFiles(directory) {
       const fileNames = await Array.fromAsync((await openDirectory(directory)).keys());

@@ -18,10 +18,10 @@ export function drawMeterLabel(): ImageBitmap {
   context.fillStyle = housing;
   context.fillRect(0, 0, 1200, 600);
   context.fillStyle = '#fbfaf5';
-  context.roundRect(70, 130, 1060, 340, 28);
+  context.roundRect(150, 150, 900, 300, 28);
   context.fill();
-  Object.assign(context, { fillStyle: '#15181a', font: '160px Arial, sans-serif', textAlign: 'center' });
-  context.fillText('A1234567', 600, 358);
+  Object.assign(context, { fillStyle: '#15181a', font: '130px Arial, sans-serif', textAlign: 'center' });
+  context.fillText('A1234567', 600, 347);
   return context.canvas.transferToImageBitmap();
 }
 

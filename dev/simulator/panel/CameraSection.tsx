@@ -6,7 +6,7 @@ import type { SimulatorStore } from '../simulatorStore';
 import { Section, TaskButton } from './controls';
 
 const SLIDERS = [
-  { name: 'zoom', label: 'Zoom', min: 1, max: 16, step: 0.1 },
+  { name: 'zoom', label: 'Zoom', min: 1, max: 10, step: 0.1 },
   { name: 'centerX', label: 'Left to right', min: 0, max: 1, step: 0.01 },
   { name: 'centerY', label: 'Top to bottom', min: 0, max: 1, step: 0.01 },
 ] as const;
