@@ -20,6 +20,12 @@ export function BackupPanel({ onRestored }: { onRestored: () => void }): ReactNo
   function createBackup(): Promise<void> {
     return exportFiles('Back up', async (kind) => {
       const summary = await backup.createBackup(kind);
+      if (summary?.missingPhotoCount) {
+        await dialogs.showMessage(
+          'Photos missing',
+          `The backup holds every record, but lacks ${formatCount(summary.missingPhotoCount, 'photo')} that this tablet no longer has. Restoring an earlier backup brings back those that it holds.`,
+        );
+      }
       return summary && [summary.fileName];
     });
   }
