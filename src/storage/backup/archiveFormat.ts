@@ -33,7 +33,7 @@ export const getSessionEntryName = (sessionId: string): string => `${SESSION_ENT
 export const getPhotoEntryName = (photoId: string): string => `photos/${photoId}.jpg`;
 
 /** A FileStore path belongs to one installation, so an archive holds none. */
-export type ArchivedPhoto = Omit<Photo, 'path'>;
+type ArchivedPhoto = Omit<Photo, 'path'>;
 export type ArchivedSession = Omit<SessionDetail, 'photos'> & { photos: ArchivedPhoto[] };
 export type ArchivedGauge = GaugeDescriptor & GaugeDetails;
 export type Configuration = { settings: Settings; presets: readonly Preset[]; gauges: readonly ArchivedGauge[] };

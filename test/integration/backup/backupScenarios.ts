@@ -2,7 +2,7 @@ import type { SessionDetail } from '../../../src/domain/model';
 import type { RecordTexts } from '../../../src/services/records/RecordService';
 import { createTestApp, type TestApp } from '../../support/testApp';
 
-export const JAPANESE_SITE = 'Café 東京ガス <script>';
+const JAPANESE_SITE = 'Café 東京ガス <script>';
 
 export const listRecordIds = (...tests: SessionDetail[]) =>
   tests.flatMap(({ measurements }) => measurements.map(({ id }) => id));
@@ -24,7 +24,7 @@ export async function editRecord(app: TestApp, measurementId: string, changes: P
 }
 
 /** Saves settings, a preset, gauge details, an edited two-point test with two photos, and a stopped one-point test. */
-export async function populateApp(app: TestApp) {
+async function populateApp(app: TestApp) {
   const { gauges, session, settings } = app.services;
   await app.connectGauges(2);
   await gauges.updateGaugeDetails(app.getGaugeId(1), {

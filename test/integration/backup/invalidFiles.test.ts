@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createTestApp, type TestApp } from '../../support/testApp';
 import { createRestoredApp, createSourceBackup, readAppData, restoreFile, type SourceBackup } from './backupScenarios';
 import { editJsonEntry, unzipFiles, zipFiles, type ZipFile } from './zipFiles';

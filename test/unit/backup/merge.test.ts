@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { Edit, Gauge, Measurement, Session } from '../../../src/domain/model';
 import { mergeGauges, mergeSession } from '../../../src/storage/backup/merge';
 
