@@ -7,9 +7,9 @@ import { createTestApp, type TestApp } from '../support/testApp';
 let app: TestApp;
 const getOutcomes = () => app.getSessionState().points.map(({ progress }) => progress.outcome);
 
-function failAllWrites(message: string) {
+function failAllWrites() {
   app.beforeOperation = (operationName) => {
-    if (operationName === 'COMMIT') throw new Error(message);
+    if (operationName === 'COMMIT') throw new Error('disk I/O error');
   };
 }
 
@@ -67,7 +67,7 @@ describe('the journal', () => {
   });
 
   test('writes that fail from Start on show a warning, never stop the test, and catch up', async () => {
-    failAllWrites('disk I/O error');
+    failAllWrites();
     await app.runTest();
     const { points, storageWarning } = app.getSessionState();
     expect(storageWarning).toMatch(/cannot write/);
@@ -77,6 +77,17 @@ describe('the journal', () => {
     await app.restartApp();
     expect(app.getSessionState().points).toEqual(points);
     expect(app.services.setup.store.getState().lastDraft).not.toBeNull();
+  });
+
+  test('a photo removed while writes fail keeps its file, because the stored header still refers to it', async () => {
+    await app.runTest();
+    await app.services.session.addPhoto('camera');
+    const { photos } = app.getSessionState();
+    failAllWrites();
+    await app.services.session.removePhoto(photos[0]!.id);
+    await app.restartApp();
+    expect(app.getSessionState().photos).toEqual(photos);
+    expect(app.dependencies.fileStore.files.has(photos[0]!.path)).toBe(true);
   });
 
   test('a database that SQLite reports as full has its own messages, and Save succeeds once there is room', async () => {
