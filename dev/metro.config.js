@@ -4,14 +4,14 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 /** Files that sql.js and tesseract.js fetch at run time. Without local copies, tesseract.js would use a CDN. */
 const RUNTIME_FILES = [
-  'sql.js/dist/sql-wasm-browser.wasm',
-  'tesseract.js/dist/worker.min.js',
-  'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
-  '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+  require.resolve('sql.js/dist/sql-wasm-browser.wasm'),
+  require.resolve('tesseract.js/dist/worker.min.js'),
+  require.resolve('tesseract.js-core/tesseract-core-simd-lstm.wasm.js'),
+  require.resolve('@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz'),
 ];
 
 for (const file of RUNTIME_FILES) {
-  fs.cpSync(require.resolve(file), path.join(__dirname, 'public', 'vendor', path.basename(file)));
+  fs.cpSync(file, path.join(__dirname, 'public', 'vendor', path.basename(file)));
 }
 
 const config = getDefaultConfig(__dirname);

@@ -5,6 +5,9 @@ import type { BlobFileStore } from './opfsFileStore';
 /** A page cannot see a download finish, and the app deletes what it has sent, so downloads read from a copy here. */
 export const DOWNLOAD_DIRECTORY = 'downloads';
 
+/** Chromium silently drops every download after the tenth within one second. */
+const DOWNLOAD_INTERVAL_MS = 120;
+
 type DownloadDependencies = {
   fileStore: BlobFileStore;
   /** Asks the user to pick the downloaded `fileName`. Resolves to null if the user cancels. */
@@ -21,6 +24,7 @@ export function createDownloadTransfer({ fileStore, requestDownloadedFile }: Dow
         const href = URL.createObjectURL(new Blob([await fileStore.readBlob(copyPath)], { type: mimeType }));
         Object.assign(document.createElement('a'), { href, download: fileName }).click();
         lastFileName = fileName;
+        await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
       },
       async readBackFile(path) {
         const file = await requestDownloadedFile(lastFileName);

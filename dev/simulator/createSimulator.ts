@@ -36,7 +36,12 @@ export function createSimulator(): Simulator {
     createdServices.session.store.subscribe(({ phase, session }, previousState) => {
       if (session && phase === 'running' && previousState.phase !== 'running') gauges.prepareTest(session.targetPa);
     });
-    return createdServices;
+    // The read-back prompt is not modal, so the app's Cancel button has to end it too.
+    function cancelTask(): void {
+      createdServices.tasks.cancelTask();
+      store.getState().readBackRequest?.submitFile(null);
+    }
+    return { ...createdServices, tasks: { ...createdServices.tasks, cancelTask } };
   });
 
   async function addSampleRecords(options: SampleOptions): Promise<number> {

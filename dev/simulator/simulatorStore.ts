@@ -16,7 +16,7 @@ export type FaultName = keyof typeof NO_FAULTS;
 
 export type GaugeTrace = { name: string; description: string; readings: readonly TraceReading[] };
 
-export type SimulatorState = Record<FaultName, boolean> & {
+type SimulatorState = Record<FaultName, boolean> & {
   isPanelExpanded: boolean;
   timeScale: number;
   cameraScene: CameraScene;

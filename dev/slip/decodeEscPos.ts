@@ -1,4 +1,4 @@
-export type TextStyle = {
+type TextStyle = {
   isBold: boolean;
   isUnderlined: boolean;
   isInverted: boolean;

@@ -97,9 +97,25 @@ test('declining the read-back prompt keeps the records', async ({ page }) => {
   await addSampleRecords(page, { recordCount: 2 });
   await openRecords(page);
   await page.getByRole('checkbox', { name: 'Select all' }).check();
-  await tapButton(page, 'Archive and delete');
-  await downloadFile(page, 'Archive and delete', page.getByRole('dialog'));
-  await tapButton(page, 'Keep the records');
-  await expect(page.getByRole('dialog', { name: 'Working' })).toBeHidden();
-  await expect(getText(page, '2/600')).toBeVisible();
+  for (const buttonName of ['Keep the records', 'Cancel']) {
+    await tapButton(page, 'Archive and delete');
+    await downloadFile(page, 'Archive and delete', page.getByRole('dialog'));
+    await expect(getButton(page, 'Choose downloaded file')).toBeVisible();
+    await tapButton(page, buttonName);
+    await expect(getButton(page, 'Choose downloaded file')).toBeHidden();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(getText(page, '2/600')).toBeVisible();
+  }
+});
+
+test('a selection of 12 tests downloads 12 reports and previews the last', async ({ page }) => {
+  const fileNames = new Set<string>();
+  page.on('download', (download) => fileNames.add(download.suggestedFilename()));
+  await addSampleRecords(page, { recordCount: 12, maxPointsPerTest: 1 });
+  await openRecords(page);
+  await page.getByRole('checkbox', { name: 'Select all' }).check();
+  await tapButton(page, 'PDF report');
+  await expect.poll(() => fileNames.size).toBe(12);
+  await expect(page.frameLocator('iframe').getByRole('heading', { name: 'Pressure test report' })).toBeVisible();
+  await expect(getButton(page, 'Print or save as PDF')).toBeVisible();
 });
