@@ -101,8 +101,11 @@ export async function sendArchive(
   const header = { path, backupId: task.createUuid(), createdAt, configuration };
   const { manifest, rows, missingPhotoCount } = await writeArchive(fileStore, header, async (writer) => {
     const content = await addRecords(task, writer, records, unit);
+    const onProgress = task.createProgressCallback('Writing the record list');
+    await onProgress(null);
     const indexPage = renderIndexPage(content.rows, { unit, createdAt, utcOffsetMinutes: clock.getUtcOffsetMinutes() });
     await writer.addFile(INDEX_ENTRY_NAME, new TextEncoder().encode(indexPage));
+    await onProgress(null);
     await writer.addFile(CSV_ENTRY_NAME, encodeRecordsCsv(content.rows, unit));
     return content;
   });

@@ -51,20 +51,21 @@ function encodeHeaders({ name, sizeBytes, crc32 }: EntryDigest, dosDateTime: num
   };
 }
 
-function encodeDirectory(headers: readonly Uint8Array[], sizeBytes: number, offset: number): Uint8Array {
-  const endRecord = [
+function encodeEndRecord(entryCount: number, directoryBytes: number, directoryOffset: number): Uint8Array {
+  return new Uint8Array([
     ...END_RECORD_SIGNATURE,
-    ...[/* disk numbers */ 0, 0, headers.length, headers.length].flatMap(encodeUint16),
-    ...[sizeBytes, offset].flatMap(encodeUint32),
+    ...[/* disk numbers */ 0, 0, entryCount, entryCount].flatMap(encodeUint16),
+    ...[directoryBytes, directoryOffset].flatMap(encodeUint32),
     ...encodeUint16(/* comment length */ 0),
-  ];
-  const bytes = new Uint8Array(sizeBytes + END_RECORD_BYTES);
-  let recordOffset = 0;
-  for (const record of [...headers, endRecord]) {
-    bytes.set(record, recordOffset);
-    recordOffset += record.length;
-  }
-  return bytes;
+  ]);
+}
+
+/** Copies `bytes` to `offset` in `buffer`, or in a larger copy of it, and returns the buffer used. */
+function appendBytes(buffer: Uint8Array, offset: number, bytes: Uint8Array): Uint8Array {
+  const endOffset = offset + bytes.length;
+  const target = endOffset <= buffer.length ? buffer : appendBytes(new Uint8Array(2 * endOffset), 0, buffer);
+  target.set(bytes, offset);
+  return target;
 }
 
 /** Streams the entries that `writeEntries` adds to `path`. Rejects rather than exceed the limits of a restore. */
@@ -74,15 +75,17 @@ export async function writeZipFile<Result>(
   writeEntries: (addEntry: AddEntry) => Promise<Result>,
 ): Promise<Result> {
   const dosDateTime = toDosDateTime(new Date(modifiedAt));
-  const centralHeaders: Uint8Array[] = [];
+  let directory: Uint8Array = new Uint8Array();
   let directoryBytes = 0;
+  let entryCount = 0;
   let offset = 0;
   const file = await fileStore.openWriter(path);
 
   async function addEntry(name: string, bytes: Uint8Array): Promise<EntryDigest> {
     const digest = { name, sizeBytes: bytes.length, crc32: computeSignedCrc32(bytes) >>> 0 };
     const { localHeader, centralHeader } = encodeHeaders(digest, dosDateTime, offset);
-    centralHeaders.push(centralHeader);
+    entryCount += 1;
+    directory = appendBytes(directory, directoryBytes, centralHeader);
     directoryBytes += centralHeader.length;
     offset += localHeader.length + bytes.length;
     if (bytes.length > MAX_ENTRY_BYTES || offset + directoryBytes + END_RECORD_BYTES > MAX_ARCHIVE_BYTES) {
@@ -99,7 +102,8 @@ export async function writeZipFile<Result>(
 
   try {
     const result = await writeEntries(addEntry);
-    await file.appendChunk(encodeDirectory(centralHeaders, directoryBytes, offset));
+    await file.appendChunk(directory.slice(0, directoryBytes));
+    await file.appendChunk(encodeEndRecord(entryCount, directoryBytes, offset));
     return result;
   } finally {
     await file.closeFile();

@@ -118,7 +118,7 @@ describe('a backup', () => {
 
   test('that is cancelled at any step sends nothing and leaves no file', async () => {
     const labels = await cancelAtEveryStep(app, () => app.services.backup.createBackup('directory'), expectNoChange);
-    expect(labels).toEqual(['Backing up', 'Packing records and photos', 'Saving the file']);
+    expect(labels).toEqual(['Backing up', 'Packing records and photos', 'Writing the record list', 'Saving the file']);
     expect(app.dependencies.fileTransfer.sentFiles).toHaveLength(1);
   });
 
