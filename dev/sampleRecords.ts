@@ -102,6 +102,7 @@ function* generateTests(
       site: `${getRandomInteger(1, 120)} ${pickItem(STREETS)}, ${pickItem(PREMISES)}`,
       meterNumber: pickItem([null, `A${getRandomInteger(1e6, 1e7 - 1)}`, String(getRandomInteger(1e9, 2e9))]),
       presetName: null,
+      pointCount,
       location: {
         latitude: getRandomInteger(51_950_000, 52_050_000) / 1e6,
         longitude: getRandomInteger(4_300_000, 4_400_000) / 1e6,

@@ -2,11 +2,12 @@ import { unparse } from 'papaparse';
 import type { MeasurementWithSamples, PressureUnit, RecordSummary, Sample } from '../domain/model';
 import { getMeterNumber } from '../domain/recordQuery';
 import { formatTypedPressure } from '../domain/units';
+import { wasCalibrationOverdue } from '../formatting/calibration';
 import { getCurveEnd } from '../formatting/curve';
 import { VERDICT_LABELS } from '../formatting/labels';
 import { getRemarks } from '../formatting/remarks';
 import { formatIsoDateTime } from '../formatting/time';
-import { FIELD_LABELS, getRecordDate, wasCalibrationOverdue } from './fields';
+import { FIELD_LABELS, getRecordDate } from './fields';
 import { escapeSpreadsheetText } from './spreadsheetText';
 
 /** A string is text and is escaped. An `iso` date or time is left for the spreadsheet to convert. */

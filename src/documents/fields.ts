@@ -1,7 +1,6 @@
 /** The wording of the fields that more than one document shows. */
-import { isCalibrationOverdue } from '../domain/gauge';
 import { getLocalDate } from '../domain/localDate';
-import type { IsoDate, Point, PressureUnit, RecordSummary, Session } from '../domain/model';
+import type { IsoDate, PressureUnit, RecordSummary, Session } from '../domain/model';
 import { formatParameter } from '../formatting/pressure';
 import { formatDateTime, formatUtcOffset } from '../formatting/time';
 
@@ -53,15 +52,4 @@ export function getRecordDate({ session, measurement }: RecordSummary): IsoDate 
 
 export function formatZonedDateTime(epochMs: number, utcOffsetMinutes: number): string {
   return `${formatDateTime(epochMs, utcOffsetMinutes)} UTC${formatUtcOffset(utcOffsetMinutes)}`;
-}
-
-/** Compares with the day of the test, so that a later reprint gives the same statement. */
-export function wasCalibrationOverdue(session: Session, point: Point): boolean {
-  return isCalibrationOverdue(point.calibrationDueDate, getLocalDate(session.startedAt, session.utcOffsetMinutes));
-}
-
-export function formatCalibrationDue(session: Session, point: Point): string | null {
-  return wasCalibrationOverdue(session, point)
-    ? `${point.calibrationDueDate} (overdue at test)`
-    : point.calibrationDueDate;
 }

@@ -7,12 +7,13 @@ import {
   type Verdict,
   VERDICTS,
 } from '../domain/model';
+import { formatCalibrationDue } from '../formatting/calibration';
 import { buildCurveGeometry, getCurveEnd } from '../formatting/curve';
 import { formatCount, formatEditField, formatLocation, formatTemperatures, VERDICT_LABELS } from '../formatting/labels';
 import { formatOutcomePressures } from '../formatting/pressure';
 import { getRemarks } from '../formatting/remarks';
 import { formatDateTime } from '../formatting/time';
-import { formatCalibrationDue, formatZonedDateTime, listFields, listParameterFields } from './fields';
+import { formatZonedDateTime, listFields, listParameterFields } from './fields';
 import { REPORT_TEMPLATE } from './reportTemplate';
 
 type ReportOptions = {
@@ -63,10 +64,10 @@ function buildPointView(
   };
 }
 
-function buildTotalViews({ measurements }: SessionDetail) {
+function buildTotalViews({ session, measurements }: SessionDetail) {
   return VERDICTS.flatMap((verdict) => {
     const pointCount = measurements.filter((measurement) => measurement.verdict === verdict).length;
-    const share = `${pointCount} of ${formatCount(measurements.length, 'point')}`;
+    const share = `${pointCount} of ${formatCount(session.pointCount, 'point')}`;
     return pointCount === 0 ? [] : [{ verdict: buildVerdictView(verdict), share }];
   });
 }
@@ -93,6 +94,7 @@ export function renderReportHtml(detail: SessionDetail, { unit, photoSources }: 
     // HTML escaping does not apply inside a CSS string.
     cssRecordNumbers: recordNumbers.replace(/[^\w ,-]/g, ' '),
     totals: buildTotalViews(detail),
+    missingPointCount: session.pointCount - measurements.length,
     testFields: listFields({
       started: formatZonedDateTime(session.startedAt, session.utcOffsetMinutes),
       meterNumber: session.meterNumber ?? '-',

@@ -42,6 +42,9 @@ const RESULTS = `
     </tbody>
     {{/points}}
   </table>
+  {{#missingPointCount}}
+  <p class="remarks method">This report lacks {{.}} of the {{pointCount}} points tested: archived or deleted.</p>
+  {{/missingPointCount}}
   <p class="secondary method">The drop is the start pressure minus the end pressure. A point passes only if its hold
     ran to the end and its drop is no more than the allowed drop. Pressures are not corrected for temperature.</p>
 </section>`;

@@ -10,7 +10,7 @@ export const INCOMPLETE_REASONS = ['stopped', 'linkLost', 'pressureRecovered', '
 export type IncompleteReason = (typeof INCOMPLETE_REASONS)[number];
 
 export const FINAL_STATES = ['done', 'aborted', 'linkLost'] as const;
-export type FinalState = (typeof FINAL_STATES)[number];
+type FinalState = (typeof FINAL_STATES)[number];
 export type MeasurementState = 'stabilizing' | 'holding' | FinalState;
 
 export const PAPER_WIDTHS_MM = [58, 80] as const;
@@ -76,6 +76,8 @@ export type Session = TestParameters &
     site: string;
     meterNumber: string | null;
     presetName: string | null;
+    /** The number of points tested. Deleting a record does not lower it, so a report can disclose the deletion. */
+    pointCount: number;
     location: GeoLocation | null;
     notes: string;
   };

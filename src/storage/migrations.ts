@@ -12,6 +12,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       site TEXT NOT NULL,
       meterNumber TEXT,
       presetName TEXT,
+      pointCount INTEGER NOT NULL,
       targetPa INTEGER NOT NULL,
       holdMinutes INTEGER NOT NULL,
       allowedDropPa INTEGER NOT NULL,

@@ -8,6 +8,7 @@ export const SESSION_COLUMNS = [
   'site',
   'meterNumber',
   'presetName',
+  'pointCount',
   'targetPa',
   'holdMinutes',
   'allowedDropPa',

@@ -1,9 +1,10 @@
 import type { Letterhead, PaperWidthMm, PressureUnit, RecordSummary } from '../../domain/model';
 import { getMeterNumber } from '../../domain/recordQuery';
+import { formatCalibrationDue } from '../../formatting/calibration';
 import { formatLocation, formatTemperatures, VERDICT_LABELS } from '../../formatting/labels';
 import { formatOutcomePressures } from '../../formatting/pressure';
 import { getRemarks } from '../../formatting/remarks';
-import { type Field, formatCalibrationDue, formatZonedDateTime, listFields, listParameterFields } from '../fields';
+import { type Field, formatZonedDateTime, listFields, listParameterFields } from '../fields';
 
 /** Any string may hold user text, except a banner's `text` and a field's `label`. */
 export type SlipBlock =

@@ -87,7 +87,8 @@ export async function createSessionService(dependencies: SessionDependencies): P
     const { companyName, contactLine, technicianName } = settings.store.getState().settings;
     const id = createUuid();
     const initialFields = { id, startedAt, utcOffsetMinutes, endedAt: null, location: null, notes: '' };
-    recorder.startRecording({ ...setupFields, ...initialFields, companyName, contactLine, technicianName }, points);
+    const letterhead = { companyName, contactLine, technicianName };
+    recorder.startRecording({ ...setupFields, ...initialFields, ...letterhead, pointCount: points.length }, points);
     setup.markDraftStarted();
     // A repeated test starts before the fix arrives.
     void setup.waitForLocation().then((location) => {

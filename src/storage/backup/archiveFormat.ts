@@ -64,6 +64,7 @@ const session = z.object({
   site: z.string(),
   meterNumber: nullableText,
   presetName: nullableText,
+  pointCount: z.number(),
   location: z.object({ latitude: z.number(), longitude: z.number(), accuracyMeters: nullableNumber }).nullable(),
   notes: z.string(),
 });

@@ -38,6 +38,7 @@ export function buildRecord(
     site: 'Mill Road 4',
     meterNumber: 'A1234567',
     presetName: 'Water, 10 min',
+    pointCount: 1,
     location: { latitude: -33.86882, longitude: 151.20929, accuracyMeters: 8 },
     notes: 'Valve replaced.',
     targetPa: 500_000,
@@ -138,7 +139,7 @@ export function buildFivePointDetail(sessionChanges: Partial<Session> = {}): Ses
     },
     { label: null, calibrationDueDate: null, ...OUTCOME_WITHOUT_HOLD },
   ];
-  const { session } = buildRecord(sessionChanges);
+  const { session } = buildRecord({ pointCount: 5, ...sessionChanges });
   return {
     session,
     measurements: pointChanges.map((changes, index) => buildRecord({}, { slot: index + 1, ...changes }).measurement),

@@ -43,3 +43,10 @@ test('a missing photo is stated in its position', () => {
   const html = renderReportHtml(buildFivePointDetail(), { unit: 'kPa', photoSources });
   expect(html.match(/\w\.jpg|file is missing/g)).toEqual(['a.jpg', 'file is missing', 'c.jpg', 'd.jpg', 'e.jpg']);
 });
+
+test('a report discloses that points of its test were deleted', () => {
+  const html = renderReportHtml(buildDetail({ pointCount: 3 }), OPTIONS);
+  expect(html).toContain('1 of 3 points');
+  expect(html).toContain('This report lacks 2 of the 3 points tested');
+  expect(renderReportHtml(buildFivePointDetail(), OPTIONS)).not.toContain('lacks');
+});

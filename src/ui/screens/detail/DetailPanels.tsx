@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { isCalibrationOverdue } from '../../../domain/gauge';
-import { getLocalDate } from '../../../domain/localDate';
 import type { Edit, MeasurementWithSamples, Session } from '../../../domain/model';
 import { getMeterNumber } from '../../../domain/recordQuery';
+import { formatCalibrationDue } from '../../../formatting/calibration';
 import { getCurveEnd } from '../../../formatting/curve';
 import { formatEditField, formatLocation, formatTemperatures, STATE_LABELS } from '../../../formatting/labels';
 import { formatDateTime } from '../../../formatting/time';
@@ -51,13 +50,11 @@ export function OutcomePanel({ session, measurement }: RecordProps): ReactNode {
 }
 
 export function FieldsPanel({ session, measurement }: RecordProps): ReactNode {
-  const { measuredAt, calibrationDueDate } = measurement;
-  const wasOverdue = isCalibrationOverdue(calibrationDueDate, getLocalDate(measuredAt, session.utcOffsetMinutes));
   const fields = {
-    'Date and time': formatDateTime(measuredAt, session.utcOffsetMinutes),
+    'Date and time': formatDateTime(measurement.measuredAt, session.utcOffsetMinutes),
     'Meter number': getMeterNumber(session, measurement) ?? 'None',
     Gauge: measurement.gaugeSerial,
-    'Calibration due': wasOverdue ? `${calibrationDueDate} (overdue)` : calibrationDueDate,
+    'Calibration due': formatCalibrationDue(session, measurement),
     Temperature: formatTemperatures(measurement),
     Technician: session.technicianName,
     Company: session.companyName,
