@@ -15,7 +15,7 @@ import {
   tapButton,
 } from './support/app';
 import { expect, test } from './support/fixtures';
-import { addSampleRecords, listPhotoFiles, updateGauge } from './support/simulator';
+import { addSampleRecords, listPhotoFiles, updateGauge, waitForPendingWrites } from './support/simulator';
 
 test.beforeEach(({ page }) => openApp(page));
 
@@ -25,6 +25,7 @@ test('a reload in mid-hold recovers the test as interrupted, with at most 5 s lo
   await updateGauge(page, 1, { pressurePa: 498_000 });
   await advanceTime(page, 5_000);
   await expect(getSlot(page, 1)).toContainText('498.0');
+  await waitForPendingWrites(page);
   await page.reload();
 
   await expect(getText(page, 'Test recovered')).toBeVisible();
@@ -59,6 +60,7 @@ test('a reload on Result keeps the verdicts, the photo and the notes until Save'
 test('a half-filled Setup survives a reload', async ({ page }) => {
   const fields = { 'Site name': 'Harbour Ro', 'Meter number': '77-104 B', 'Allowed drop': '2,5' };
   await fillSetup(page, { fields, slots: [1, 2, 3, 4] });
+  await waitForPendingWrites(page);
   await page.reload();
 
   await tapButton(page, 'New measurement');

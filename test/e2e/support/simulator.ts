@@ -39,3 +39,12 @@ export async function resetInstallation(page: Page) {
   await Promise.all([page.waitForEvent('load'), tapButton(page, 'Erase everything')]);
   await expect(getButton(page, 'New measurement')).toBeVisible();
 }
+
+/** Drafts and readings are written in the background. One read queues behind each of up to two pending writes. */
+export function waitForPendingWrites(page: Page) {
+  return page.evaluate(async () => {
+    const { records } = await window.simulator.services;
+    await records.getSessionDetail('');
+    await records.getSessionDetail('');
+  });
+}
