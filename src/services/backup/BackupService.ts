@@ -18,7 +18,8 @@ export type RestoreSummary = {
 /** Each operation runs as a task and resolves to null if the user cancels. */
 export interface BackupService {
   readonly store: StoreApi<{ lastBackupAt: number | null }>;
-  createBackup(kind: DestinationKind): Promise<BackupSummary | null>;
+  /** The share sheet does not report whether it sent the file, so such a backup counts only if `confirmDelivery` agrees. */
+  createBackup(kind: DestinationKind, confirmDelivery?: () => Promise<boolean>): Promise<BackupSummary | null>;
   /** Calls `confirmSettingsReplacement` after the file has passed its checks, and only if its settings differ. */
   restoreBackup(confirmSettingsReplacement: () => Promise<boolean>): Promise<RestoreSummary | null>;
   /** Writes the records to a directory, verifies the file read back from there, and only then deletes them. */

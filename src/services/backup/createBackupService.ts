@@ -69,12 +69,12 @@ export async function createBackupService(dependencies: BackupDependencies): Pro
   return {
     store,
 
-    createBackup: (kind) =>
+    createBackup: (kind, confirmDelivery) =>
       runBackupTask('Backing up', async (task) => {
         await records.loadRecords();
         const allRecords = records.store.getState().records;
         const archive = await sendArchive(task, { records: allRecords, kind, fileNamePrefix: 'pressure-backup' });
-        if (!archive) return null;
+        if (!archive || (kind === 'share' && !(await confirmDelivery?.()))) return null;
         const lastBackupAt = archive.manifest.createdAt;
         await database.runTransaction(async (transaction) => {
           await markArchivedRecords(transaction, archive);

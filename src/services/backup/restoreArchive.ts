@@ -49,7 +49,8 @@ export async function restoreArchive(
   if (!(await importArchive(task))) return null;
   const onCheckProgress = createProgressCallback('Checking the backup');
 
-  return readTaskArchive(task, onCheckProgress, async (archive) => {
+  return readTaskArchive(task, onCheckProgress, async (openedArchive) => {
+    const archive = { ...openedArchive, areDocumentsOptional: true };
     const plan = await planRestore(task, archive, onCheckProgress);
     assertRestoreCapacity(await database.runRead(countRecords), plan.addedRecordCount);
     await assertFreeSpace(fileStore, plan.requiredBytes);

@@ -40,7 +40,7 @@ async function addRecords(
   unit: PressureUnit,
 ): Promise<{ rows: IndexRow[]; missingPhotoCount: number }> {
   const onProgress = createProgressCallback('Packing records and photos');
-  const selectedIds = new Set(records.map(({ measurement }) => measurement.id));
+  const recordsById = new Map(records.map((record) => [record.measurement.id, record]));
   const sessionIds = [...new Set(records.map(({ session }) => session.id))];
   const filePaths = new Set(await fileStore.listFiles(PHOTO_DIRECTORY));
   const reportNameCounts = new Map<string, number>();
@@ -58,10 +58,10 @@ async function addRecords(
     const reportProgress = () => onProgress(index / sessionIds.length);
     await reportProgress();
     const detail = await database.runRead((executor) => readSessionDetail(executor, sessionId));
-    const measurements = detail?.measurements.filter(({ id }) => selectedIds.has(id));
+    const measurements = detail?.measurements.filter(({ id }) => recordsById.has(id));
     if (!detail || !measurements?.length) continue;
     const photos = detail.photos.filter(({ path }) => filePaths.has(path));
-    const edits = detail.edits.filter(({ measurementId }) => measurementId === null || selectedIds.has(measurementId));
+    const edits = detail.edits.filter(({ measurementId }) => measurementId === null || recordsById.has(measurementId));
     missingPhotoCount += detail.photos.length - photos.length;
     await writer.addSession({ session: detail.session, measurements, photos, edits }, reportProgress);
 
@@ -71,8 +71,11 @@ async function addRecords(
     );
     const reportName = chooseReportName(getReportBaseName(detail));
     await writer.addFile(reportName, new TextEncoder().encode(renderReportHtml(detail, { unit, photoSources })));
-    for (const { samples, ...measurement } of measurements)
-      rows.push({ session: detail.session, measurement, reportName });
+    for (const { id } of measurements) {
+      // The summaries are in memory already, whereas `detail` would be retained until the end.
+      const { session, measurement } = recordsById.get(id)!;
+      rows.push({ session, measurement, reportName });
+    }
   }
   return { rows, missingPhotoCount };
 }

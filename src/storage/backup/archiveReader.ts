@@ -4,9 +4,11 @@ import {
   archivedSessionSchema,
   CONFIGURATION_ENTRY_NAME,
   configurationSchema,
+  CSV_ENTRY_NAME,
   FORMAT_VERSION,
   getPhotoEntryName,
   getSessionEntryName,
+  INDEX_ENTRY_NAME,
   MANIFEST_ENTRY_NAME,
   manifestHeaderSchema,
   manifestSchema,
@@ -20,8 +22,14 @@ import { createBackupError, createDamagedEntryError } from './backupErrors';
 import { readZipEntries, type ZipEntry } from './zipReader';
 import type { EntryDigest } from './zipWriter';
 
-/** `rootPrefix` is the directory that re-zipping put around the content, with its final `/`, or the empty string. */
-export type Archive = { file: FileReader; rootPrefix: string; manifest: Manifest };
+export type Archive = {
+  file: FileReader;
+  /** The directory that re-zipping put around the content, with its final `/`, or the empty string. */
+  rootPrefix: string;
+  manifest: Manifest;
+  /** Accepts an index, CSV or report that was edited or removed before re-zipping. They only repeat the data. */
+  areDocumentsOptional?: boolean;
+};
 
 /** Awaited once per entry. `fraction` is null while the entry count is unknown. A rejection ends the operation. */
 export type ProgressCallback = (fraction: number | null) => Promise<void>;
@@ -75,11 +83,13 @@ function getEntryKey({ name, sizeBytes, crc32 }: EntryDigest): string {
   return `${sizeBytes}:${crc32}:${name.startsWith(REPORT_ENTRY_PREFIX) ? REPORT_ENTRY_PREFIX : name}`;
 }
 
+function isDocument(name: string): boolean {
+  return name === INDEX_ENTRY_NAME || name === CSV_ENTRY_NAME || name.startsWith(REPORT_ENTRY_PREFIX);
+}
+
 /** Yields each entry that the manifest lists, once, under its listed name. Throws at the end if one is absent. */
-export async function* readListedEntries(
-  { file, rootPrefix, manifest }: Archive,
-  onProgress: ProgressCallback,
-): AsyncGenerator<ZipEntry> {
+export async function* readListedEntries(archive: Archive, onProgress: ProgressCallback): AsyncGenerator<ZipEntry> {
+  const { file, rootPrefix, manifest } = archive;
   const pendingNames = new Map(manifest.files.map((digest) => [getEntryKey(digest), digest.name]));
   for await (const entry of readZipEntries(file)) {
     await onProgress(1 - pendingNames.size / manifest.files.length);
@@ -90,7 +100,7 @@ export async function* readListedEntries(
     pendingNames.delete(key);
     yield { ...entry, name };
   }
-  const [missingName] = pendingNames.values();
+  const missingName = [...pendingNames.values()].find((name) => !(archive.areDocumentsOptional && isDocument(name)));
   if (missingName !== undefined) throw createDamagedEntryError(missingName, 'is missing or was changed');
 }
 

@@ -46,7 +46,13 @@ export function useRecordActions(measurementIds: readonly string[], onDeleted: (
     });
     const summary = isConfirmed && (await services.backup.archiveAndDeleteRecords(measurementIds));
     if (!summary) return;
-    overlays.showNotice({ tone: 'success', title: `${countText} archived and deleted`, message: summary.fileName });
+    const { fileName, missingPhotoCount } = summary;
+    const missingText = ` lacks ${formatCount(missingPhotoCount, 'photo')} that this tablet no longer had.`;
+    overlays.showNotice({
+      tone: missingPhotoCount > 0 ? 'warning' : 'success',
+      title: `${countText} archived and deleted`,
+      message: missingPhotoCount > 0 ? fileName + missingText : fileName,
+    });
     onDeleted();
   }
 

@@ -75,7 +75,7 @@ describe('a backup', () => {
   test('is named by its date range, and counts for its records until they are edited', async () => {
     await app.executeSql('UPDATE measurements SET measuredAt = measuredAt + 3 * 86400000 WHERE startPa IS NULL');
     await app.restartApp();
-    expect(await app.services.backup.createBackup('share')).toEqual({
+    expect(await app.services.backup.createBackup('share', async () => true)).toEqual({
       fileName: 'pressure-backup_2027-01-07_to_2027-01-10.zip',
       recordCount: 3,
       missingPhotoCount: 0,
@@ -85,6 +85,12 @@ describe('a backup', () => {
     expect(await countRecordsWithoutBackup()).toBe(0);
     await editRecord(app, recordIds[0]!, { site: 'Corrected' });
     expect(await countRecordsWithoutBackup()).toBe(2);
+  });
+
+  test('does not count if the user says that the share sheet sent nothing', async () => {
+    await editRecord(app, recordIds[0]!, { site: 'Corrected' });
+    expect(await app.services.backup.createBackup('share', async () => false)).toBeNull();
+    expect(await countRecordsWithoutBackup()).toBeGreaterThan(0);
   });
 
   test('does not count for a test that is edited while the file is being sent', async () => {

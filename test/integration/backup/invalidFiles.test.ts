@@ -41,6 +41,13 @@ function replaceEntries(namePrefix: string, changes: Partial<ZipFile> | null) {
 const addEntries = (...files: ZipFile[]) => zipFiles([...unzipFiles(source.bytes), ...files]);
 const TEXT_BYTES = Buffer.from('Date,Site,Verdict\n2027-01-07,Mill Road 4,Pass\n');
 
+test.each([
+  ['a CSV that a spreadsheet saved again', () => replaceEntries('records.csv', { bytes: TEXT_BYTES })],
+  ['a removed report', () => replaceEntries('reports/', null)],
+])('%s does not keep the records from being restored', async (_description, buildFile) => {
+  expect(await readAppData(await createRestoredApp(buildFile()))).toEqual(source.data);
+});
+
 test('a file cut off anywhere is reported as incomplete', async () => {
   for (const end of [0, 3, 21, 22, 1_000, -200, -22, -3]) {
     await expectRefusal(source.bytes.subarray(0, end), 'backupTruncated', 'incomplete');
@@ -84,7 +91,6 @@ test.each<[string, () => Uint8Array, string, string | RegExp]>([
   ['LZMA compression', () => replaceEntries('', { method: 14 }), 'backupUnsupported', 'compressed in a way'],
   ['a lost manifest', () => replaceEntries('manifest', null), 'backupDamaged', '"manifest.json" is missing'],
   ['a lost photo', () => replaceEntries('photos/', null), 'backupDamaged', /"photos.*jpg" is missing/],
-  ['a lost report', () => replaceEntries('reports/', null), 'backupDamaged', /"reports.*html" is missing/],
   ['a lost test', () => replaceEntries('data/sessions/', null), 'backupDamaged', /"data.*json" is missing/],
   ['a replaced photo', () => replaceEntries('photos/', { bytes: TEXT_BYTES }), 'backupDamaged', /"photos.*was changed/],
   [

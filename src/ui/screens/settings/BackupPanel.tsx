@@ -19,7 +19,15 @@ export function BackupPanel({ onRestored }: { onRestored: () => void }): ReactNo
 
   function createBackup(): Promise<void> {
     return exportFiles('Back up', async (kind) => {
-      const summary = await backup.createBackup(kind);
+      const summary = await backup.createBackup(kind, () =>
+        dialogs.requestConfirmation({
+          title: 'Did you send the backup?',
+          message: 'The app cannot see what became of a shared file. The records count as backed up only if you did.',
+          confirmLabel: 'Yes, it was sent',
+          cancelLabel: 'No',
+          isDestructive: false,
+        }),
+      );
       if (summary?.missingPhotoCount) {
         await dialogs.showMessage(
           'Photos missing',
