@@ -11,6 +11,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes';
 import { FilterBar } from './FilterBar';
+import { ListActivity } from './ListActivity';
 import { ListHeader } from './ListHeader';
 import { RecordRow } from './RecordRow';
 
@@ -100,17 +101,19 @@ export function RecordsScreen({ navigation, route }: ScreenProps<'Records'>): Re
             isAllSelected={matches.length > 0 && selectedIds.length === matches.length}
             onSelectAll={(isChecked) => setCheckedIds(new Set(isChecked ? matchingIds : []))}
           />
-          <FlashList
-            ref={listRef}
-            data={matches}
-            keyExtractor={({ measurement }) => measurement.id}
-            renderItem={({ item }) => (
-              <RecordRow record={item} isChecked={checkedIds.has(item.measurement.id)} onToggle={toggleRecord} />
-            )}
-            ListEmptyComponent={emptyList}
-            maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-            keyboardShouldPersistTaps="handled"
-          />
+          <ListActivity>
+            <FlashList
+              ref={listRef}
+              data={matches}
+              keyExtractor={({ measurement }) => measurement.id}
+              renderItem={({ item }) => (
+                <RecordRow record={item} isChecked={checkedIds.has(item.measurement.id)} onToggle={toggleRecord} />
+              )}
+              ListEmptyComponent={emptyList}
+              maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+              keyboardShouldPersistTaps="handled"
+            />
+          </ListActivity>
         </>
       )}
     </Screen>
