@@ -36,7 +36,7 @@ function StartedApp({ services, CameraPreview }: CameraProps & { services: Servi
 export function App({ services, CameraPreview }: CameraProps & { services: Promise<Services> }): ReactNode {
   const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
-  const [size, handleLayout] = useViewSize();
+  const [size, measuredViewProps] = useViewSize();
   const [startup, setStartup] = useState<{ services?: Services; failureMessage?: string }>({});
 
   useEffect(() => {
@@ -49,7 +49,7 @@ export function App({ services, CameraPreview }: CameraProps & { services: Promi
   return (
     <SafeAreaProvider>
       <StatusBar style={startup.services ? 'light' : 'auto'} />
-      <View onLayout={handleLayout} style={[styles.root, { backgroundColor: palette.background }]}>
+      <View {...measuredViewProps} style={[styles.root, { backgroundColor: palette.background }]}>
         {size && (areFontsLoaded || fontError) && (
           <AppSizeContext value={size}>
             <PaletteContext value={palette}>

@@ -54,7 +54,7 @@ export const PressureCurve = memo(function PressureCurve(props: PressureCurvePro
   const { startPa, samples, end, parameters, minHeight, hasAxes } = props;
   const palette = usePalette();
   const unit = useUnit();
-  const [size, handleLayout] = useViewSize();
+  const [size, measuredViewProps] = useViewSize();
   const { holdMinutes, allowedDropPa } = parameters;
   const fontSize = hasAxes ? AXIS_FONT_SIZE : 0;
   const geometry =
@@ -91,7 +91,7 @@ export const PressureCurve = memo(function PressureCurve(props: PressureCurvePro
       accessible
       role="img"
       aria-label={`Pressure curve${gapText}`}
-      onLayout={handleLayout}
+      {...measuredViewProps}
       style={{ flexGrow: 1, minHeight }}
     >
       {renderPlot()}

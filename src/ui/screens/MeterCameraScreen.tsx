@@ -20,7 +20,7 @@ export function MeterCameraScreen({ navigation, route, CameraPreview }: MeterCam
   const { setup, systemSettings } = useServices();
   const palette = usePalette();
   const { isWide } = useLayout();
-  const [viewSize, handleLayout] = useViewSize();
+  const [viewSize, measuredViewProps] = useViewSize();
   const [camera, setCamera] = useState<CameraStatus | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isRecognizing, setIsRecognizing] = useState(false);
@@ -82,7 +82,7 @@ export function MeterCameraScreen({ navigation, route, CameraPreview }: MeterCam
       ]}
     >
       <View style={[styles.fill, isWide && styles.sideBySide]}>
-        <View onLayout={handleLayout} style={[styles.preview, { backgroundColor: palette.header }]}>
+        <View {...measuredViewProps} style={[styles.preview, { backgroundColor: palette.header }]}>
           <CameraPreview isTorchOn={isTorchOn} onStatusChange={setCamera} />
           {box && (
             <View
