@@ -15,11 +15,11 @@ export type ActionBarProps = {
 };
 
 const PRIMARY_BUTTON_WIDTH = 220;
-const AVERAGE_BUTTON_WIDTH = 176;
+const AVERAGE_BUTTON_WIDTH = 170;
 
 /** The row at the bottom of a screen. The primary action is always last, at the bottom right. */
 export function ActionBar({ primaryAction, secondaryActions = [], status }: ActionBarProps): ReactNode {
-  const { width, isCompact } = useLayout();
+  const { width, isCompact, isLarge } = useLayout();
   const { fontScale } = useWindowDimensions();
   const dialogs = useDialogs();
   const fittingCount = Math.max(2, Math.floor((width / fontScale - PRIMARY_BUTTON_WIDTH) / AVERAGE_BUTTON_WIDTH));
@@ -40,7 +40,7 @@ export function ActionBar({ primaryAction, secondaryActions = [], status }: Acti
         </AppText>
       )}
       {visibleActions.reverse().map((action) => (
-        <Button key={action.label} {...action} icon={isCompact ? undefined : action.icon} />
+        <Button key={action.label} {...action} icon={isLarge ? action.icon : undefined} />
       ))}
       <Button variant="primary" {...primaryAction} style={isCompact ? styles.compactPrimary : styles.primary} />
     </Row>

@@ -26,7 +26,7 @@ export function Banner({ tone, title, message, actions }: Notice): ReactNode {
           {message !== undefined && <AppText>{message}</AppText>}
         </Column>
       </Row>
-      {actions && <ButtonRow actions={actions} />}
+      {actions && <ButtonRow isInline actions={actions} />}
     </Row>
   );
 }

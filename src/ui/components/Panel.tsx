@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CORNER_RADIUS, SPACING, usePalette } from '../theme';
 import { AppText } from './AppText';
+import { Column, type StackProps } from './Stack';
 
-export function Panel({ title, style, children, ...viewProps }: ViewProps & { title?: string }): ReactNode {
+export function Panel({ title, style, children, ...viewProps }: StackProps & { title?: string }): ReactNode {
   const palette = usePalette();
   return (
-    <View
+    <Column
       role="group"
       {...viewProps}
       style={[styles.panel, { backgroundColor: palette.surface, borderColor: palette.divider }, style]}
@@ -17,10 +18,10 @@ export function Panel({ title, style, children, ...viewProps }: ViewProps & { ti
         </AppText>
       )}
       {children}
-    </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, gap: SPACING.medium, padding: SPACING.medium, borderWidth: 1, borderRadius: CORNER_RADIUS },
+  panel: { gap: SPACING.medium, padding: SPACING.medium, borderWidth: 1, borderRadius: CORNER_RADIUS },
 });

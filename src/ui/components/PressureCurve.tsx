@@ -49,7 +49,7 @@ type PressureCurveProps = {
   hasAxes?: boolean;
 };
 
-/** The pressure over the hold, with the limit as a dashed line and link gaps shaded. It fills the free height. */
+/** The pressure over the hold, with the limit as a dashed line and link gaps shaded. Without axes it fills the free height. */
 export const PressureCurve = memo(function PressureCurve(props: PressureCurveProps): ReactNode {
   const { startPa, samples, end, parameters, minHeight, hasAxes } = props;
   const palette = usePalette();
@@ -92,7 +92,7 @@ export const PressureCurve = memo(function PressureCurve(props: PressureCurvePro
       role="img"
       aria-label={`Pressure curve${gapText}`}
       {...measuredViewProps}
-      style={{ flexGrow: 1, minHeight }}
+      style={{ flexGrow: hasAxes ? 0 : 1, minHeight }}
     >
       {renderPlot()}
     </View>

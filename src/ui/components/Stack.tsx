@@ -3,11 +3,14 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLayout } from '../layout';
 import { SPACING, type SpacingName } from '../theme';
 
-type StackProps = ViewProps & {
+export type StackProps = ViewProps & {
   gap?: SpacingName;
   /** Takes an equal share of the parent, whatever its content. */
   isFlexible?: boolean;
-  /** Takes the size of its content and any free space. */
+  /**
+   * Takes the size of its content and any free space. Not for use inside a view that fits its content: on a device, unlike
+   * in a browser, a growing child expands such a view to all the space available.
+   */
   isGrowing?: boolean;
 };
 
@@ -41,10 +44,12 @@ export function SplitView({ start, end, startWeight = 1 }: SplitViewProps): Reac
   );
 }
 
-/** Equally wide cells that share the free height. */
-export function Grid({ columnCount, cells }: { columnCount: number; cells: readonly ReactNode[] }): ReactNode {
+type GridProps = { columnCount: number; cells: readonly ReactNode[]; isGrowing?: boolean };
+
+/** Equally wide cells. With `isGrowing`, the rows share the free height. */
+export function Grid({ columnCount, cells, isGrowing }: GridProps): ReactNode {
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, isGrowing && styles.growing]}>
       {cells.map((cell, cellIndex) => (
         <View key={cellIndex} style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}>
           {cell}
@@ -65,6 +70,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap' },
   split: { flexDirection: 'row', alignItems: 'flex-start' },
-  grid: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', margin: -SPACING.tiny },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', margin: -SPACING.tiny },
   cell: { padding: SPACING.tiny },
 });

@@ -54,7 +54,7 @@ export function TextField({ label, error, hint, unit, accessory, style, ...input
             {content}
           </Pressable>
         ) : (
-          <View style={[styles.frame, colors]}>{content}</View>
+          <View style={[styles.frame, colors, accessory !== undefined && styles.sharedFrame]}>{content}</View>
         )}
         {accessory}
       </Row>
@@ -71,14 +71,13 @@ export function TextField({ label, error, hint, unit, accessory, style, ...input
 
 const styles = StyleSheet.create({
   frame: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 220,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 2,
     borderRadius: CORNER_RADIUS,
   },
+  sharedFrame: { minWidth: 220 },
   input: {
     flex: 1,
     minWidth: TOUCH_SIZE,

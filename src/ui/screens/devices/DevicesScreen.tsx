@@ -28,6 +28,7 @@ export function DevicesScreen(): ReactNode {
     >
       <BluetoothBanner />
       <Grid
+        isGrowing
         columnCount={panelColumnCount}
         cells={[...SLOTS.map((slot) => <SlotPanel key={slot} slot={slot} />), <PrinterPanel key="printer" />]}
       />

@@ -29,7 +29,7 @@ export function PrinterPanel(): ReactNode {
   if (printer) actions.push({ label: 'Test print', icon: 'printer', onPress: printTestSlip });
 
   return (
-    <Panel title="Printer" aria-label="Printer">
+    <Panel isGrowing title="Printer" aria-label="Printer">
       <Column gap="tiny" isGrowing>
         <AppText variant="title" color={printer ? 'text' : 'mutedText'}>
           {printer?.name ?? 'No printer'}

@@ -82,7 +82,7 @@ function AssignedSlot({ slot, status }: { slot: number; status: SlotStatus }): R
 export function SlotPanel({ slot }: { slot: number }): ReactNode {
   const status = useStore(useServices().gauges.store, (state) => state.slots[slot - 1]);
   return (
-    <Panel aria-label={`Slot ${slot}`}>
+    <Panel isGrowing aria-label={`Slot ${slot}`}>
       {status ? (
         <AssignedSlot slot={slot} status={status} />
       ) : (

@@ -19,7 +19,7 @@ function SlotReadout({ slot }: { slot: number }): ReactNode {
     <AppText color="mutedText">No gauge</AppText>
   );
   return (
-    <Panel>
+    <Panel isGrowing>
       <SlotHeading slot={slot} title={title} />
     </Panel>
   );

@@ -73,8 +73,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         />
       )}
       {!isCompact && <GaugeStrip />}
-      <Grid columnCount={isCompact ? 1 : testTiles.length} cells={testTiles} />
+      <Grid isGrowing columnCount={isCompact ? 1 : testTiles.length} cells={testTiles} />
       <Grid
+        isGrowing
         columnCount={isCompact ? 1 : 3}
         cells={[
           <Tile

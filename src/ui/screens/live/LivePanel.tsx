@@ -117,7 +117,11 @@ export function LivePanel({ pointIndex }: { pointIndex: number }): ReactNode {
 
   const needsAttention = status.isDropExceeded || state === 'linkLost';
   return (
-    <Panel aria-label={`Slot ${point.slot}`} style={[styles.panel, needsAttention && { borderColor: palette.danger }]}>
+    <Panel
+      isGrowing
+      aria-label={`Slot ${point.slot}`}
+      style={[styles.panel, needsAttention && { borderColor: palette.danger }]}
+    >
       <SlotHeading slot={point.slot} title={point.label ?? point.gaugeSerial}>
         <LinkStatus linkState={state === 'linkLost' && !outcome ? 'lost' : (linkState ?? 'lost')} />
       </SlotHeading>

@@ -42,7 +42,7 @@ export function LiveScreen({ navigation }: ScreenProps<'Live'>): ReactNode {
     </RenderBoundary>
   ));
   const summary = (
-    <Panel key="summary" aria-label="Test">
+    <Panel isGrowing key="summary" aria-label="Test">
       <AppText variant="title">{session.site}</AppText>
       <ParameterFigures session={session} />
       {session.meterNumber !== null && <Figure label="Meter number" value={session.meterNumber} />}
@@ -58,7 +58,7 @@ export function LiveScreen({ navigation }: ScreenProps<'Live'>): ReactNode {
     >
       <BluetoothBanner />
       {storageWarning !== null && <Banner tone="warning" title={storageWarning} />}
-      <Grid columnCount={Math.min(panelColumnCount, pointCount > 3 ? 3 : 2)} cells={[...panels, summary]} />
+      <Grid isGrowing columnCount={Math.min(panelColumnCount, pointCount > 3 ? 3 : 2)} cells={[...panels, summary]} />
     </Screen>
   );
 }

@@ -83,7 +83,7 @@ export const FilterBar = memo(function FilterBar({ records, filter, onChange }: 
         enterKeyHint="search"
         value={filter.text}
         onChangeText={(text) => onChange({ ...filter, text })}
-        accessory={<ButtonRow actions={actions} />}
+        accessory={<ButtonRow isInline actions={actions} />}
       />
     </Column>
   );

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
+import { useLayout } from '../../layout';
 import type { ScreenProps } from '../../routes';
 import { FilterBar } from './FilterBar';
 import { ListActivity } from './ListActivity';
@@ -21,6 +22,7 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 export function RecordsScreen({ navigation, route }: ScreenProps<'Records'>): ReactNode {
   const isFreeingStorage = route.params?.isFreeingStorage === true;
   const { setup } = useServices();
+  const { isCompact } = useLayout();
   const { records, recordCount, isLoaded } = useRecords();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [sort, setSort] = useState<RecordSort>({
@@ -34,7 +36,8 @@ export function RecordsScreen({ navigation, route }: ScreenProps<'Records'>): Re
   const matchingIds = useMemo(() => matches.map(({ measurement }) => measurement.id), [matches]);
   // An action never reaches a checked record that the filter hides.
   const selectedIds = matchingIds.filter((id) => checkedIds.has(id));
-  const actions = useRecordActions(selectedIds.length > 0 ? selectedIds : matchingIds, () => setCheckedIds(new Set()));
+  const selectAll = (isChecked: boolean): void => setCheckedIds(new Set(isChecked ? matchingIds : []));
+  const actions = useRecordActions(selectedIds.length > 0 ? selectedIds : matchingIds, () => selectAll(false));
 
   const listRef = useRef<FlashListRef<IndexedRecord>>(null);
   useEffect(() => {
@@ -58,9 +61,13 @@ export function RecordsScreen({ navigation, route }: ScreenProps<'Records'>): Re
     const { printAction, reportAction, csvAction, archiveAction, deleteAction } = actions;
     if (recordCount === 0) return { primaryAction: { label: 'New measurement', icon: 'play', onPress: openNewTest } };
     if (selectedIds.length === 0) {
-      const hint = isFreeingStorage ? 'Select the old ones to archive.' : 'Tick those to print, report or delete.';
+      const hint = isFreeingStorage ? 'Tick the old ones to archive.' : 'Tick some for more actions.';
       return {
         status: `${formatCount(matches.length, 'record')}. ${hint}`,
+        // The table's own check box has no room for a label.
+        secondaryActions: isCompact
+          ? []
+          : [{ label: 'Select all', icon: 'checkbox-multiple-marked-outline', onPress: () => selectAll(true) }],
         primaryAction: isFreeingStorage
           ? { ...archiveAction, isDisabled: true }
           : { ...csvAction, isDisabled: matches.length === 0 },
@@ -99,7 +106,7 @@ export function RecordsScreen({ navigation, route }: ScreenProps<'Records'>): Re
             sort={sort}
             onSortChange={setSort}
             isAllSelected={matches.length > 0 && selectedIds.length === matches.length}
-            onSelectAll={(isChecked) => setCheckedIds(new Set(isChecked ? matchingIds : []))}
+            onSelectAll={selectAll}
           />
           <ListActivity>
             <FlashList
