@@ -1,11 +1,13 @@
-import { useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { ErrorHandlerContext } from '../errors';
 
 /** Routes Android's Back button to `onBack` while it is defined. The handler enabled last takes precedence. */
-export function useHardwareBack(onBack: (() => void) | undefined): void {
+export function useHardwareBack(onBack: (() => unknown) | undefined): void {
+  const showError = use(ErrorHandlerContext);
   const isEnabled = Platform.OS === 'android' && onBack !== undefined;
   const handleBack = useEffectEvent(() => {
-    onBack?.();
+    Promise.resolve(onBack?.()).catch(showError);
     return true;
   });
   useEffect(() => {
