@@ -95,9 +95,9 @@ export async function* readZipEntries(file: FileReader): AsyncGenerator<ZipEntry
   });
   let entryCount = 0;
   // zip.js reveals the entry count only to this callback, and ignores what the callback throws.
-  const onprogress = (_index: number, total: number) => void (entryCount = total);
+  const storeEntryCount = (_index: number, total: number) => void (entryCount = total);
   try {
-    for await (const entry of zipReader.getEntriesGenerator({ onprogress })) {
+    for await (const entry of zipReader.getEntriesGenerator({ onprogress: storeEntryCount })) {
       assertEntryCount(entryCount);
       const { filename: name, uncompressedSize: sizeBytes } = entry;
       checkSize(name, sizeBytes);
