@@ -1,10 +1,10 @@
+import { createOperationQueue } from '../domain/operationQueue';
 import type { Printer } from '../domain/model';
 import type { CancelTimer, Clock } from '../ports/Clock';
 import type { PrinterSink, PrintFailureCode, PrintResult } from '../ports/PrinterSink';
 import { BleError } from './client/BleError';
 import type { Connector } from './client/connector';
 import type { Advertisement, Scanner } from './client/scanner';
-import { createSerialQueue } from './client/serialQueue';
 import { findModelByAdvertisedName } from './gauges/gaugeModels';
 import { openPrinterChannel, type PrinterChannel } from './printers/printerChannel';
 
@@ -26,7 +26,7 @@ function getFailureCode(error: unknown, isChannelOpen: boolean): PrintFailureCod
 }
 
 export function createBlePrinterSink({ clock, scanner, connector }: PrinterSinkDependencies): PrinterSink {
-  const enqueueJob = createSerialQueue();
+  const enqueueJob = createOperationQueue();
   let link: PrinterLink | null = null;
   let cancelIdleTimer: CancelTimer | undefined;
 

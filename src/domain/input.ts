@@ -1,5 +1,6 @@
 /** The rules of each typed field, shared by forms and services. */
 import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { AppError } from './AppError';
 import { MAX_HOLD_MINUTES, MAX_TEXT_LENGTHS, type TextFieldName } from './limits';
 import { PRESSURE_UNITS, type PressureUnit } from './model';
 import { parseDecimal, splitQuantity } from './parsing/decimal';
@@ -39,6 +40,21 @@ export function parseText(field: TextFieldName, text: string): ParseResult<strin
     return requiredMessage ? rejectInput(requiredMessage) : acceptInput('');
   }
   return countCharacters(value) > maxLength ? rejectInput(tooLongMessage) : acceptInput(value);
+}
+
+/** Returns the parsed value of the field `fieldName`, or throws an AppError with code `invalidInput`. */
+export function requireValue<Value>(fieldName: string, result: ParseResult<Value>): Value {
+  if (result.ok) return result.value;
+  const { userMessage } = result;
+  throw new AppError({
+    code: 'invalidInput',
+    message: `Invalid text for field=${fieldName}: ${userMessage}`,
+    userMessage,
+  });
+}
+
+export function requireText(field: TextFieldName, text: string): string {
+  return requireValue(field, parseText(field, text));
 }
 
 type PressureRules = { name: string; isZeroAllowed: boolean; fullScalePa?: number };

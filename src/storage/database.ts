@@ -1,5 +1,5 @@
+import { createOperationQueue } from '../domain/operationQueue';
 import type { SqlExecutor } from '../ports/SqlExecutor';
-import { createOperationQueue } from './operationQueue';
 import { toStorageError } from './storageErrors';
 
 type Operation<Result> = (executor: SqlExecutor) => Promise<Result>;

@@ -1,9 +1,9 @@
+import { createOperationQueue } from '../../domain/operationQueue';
 import type { BleEnvironment } from './BleEnvironment';
 import { BleError } from './BleError';
 import { createGattConnection, type GattConnection, type RunOperation } from './gattConnection';
 import type { Radio } from './radio';
 import type { Scanner } from './scanner';
-import { createSerialQueue } from './serialQueue';
 import { runWithTimeout } from './timeouts';
 
 /** Before Android 10, direct connection attempts share one queue, so an absent peripheral blocks all the others. */
@@ -25,7 +25,7 @@ export type Connector = {
 
 export function createConnector(environment: BleEnvironment, radio: Radio, scanner: Scanner): Connector {
   const { manager, clock, platform } = environment;
-  const enqueueDiscovery = createSerialQueue();
+  const enqueueDiscovery = createOperationQueue();
   /** A new attempt waits for these, because the late event of the previous connection would close it. */
   const pendingDisconnects = new Map<string, Promise<void>>();
   const hasConnectQueue = platform.os === 'android' && platform.apiLevel < PARALLEL_CONNECT_API_LEVEL;

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Gauge, GaugeDescriptor, GaugeDetails } from '../../domain/model';
 import type { BluetoothState } from '../../ports/BluetoothRadio';
+import type { ScanState } from '../scanRunner';
 
 /** `connecting` lasts from assignment, start-up or Reconnect until the first reading or the link timeout. */
 export type LinkState = 'connecting' | 'connected' | 'weak' | 'lost';
@@ -13,13 +14,13 @@ export type SlotStatus = {
   pressurePa: number | null;
 };
 
-export type GaugesState = {
+/** A gauge without a slot, with `serial` replaced by a known `labelSerial`. */
+export type GaugeScanResult = { gauge: GaugeDescriptor; rssiDbm: number };
+
+export type GaugesState = ScanState<GaugeScanResult> & {
   bluetoothState: BluetoothState;
   /** Five entries, by slot index. An entry keeps its identity until one of its values changes. */
   slots: readonly (SlotStatus | null)[];
-  scanState: 'idle' | 'scanning' | 'finished';
-  /** Gauges that the last scan found and that have no slot, with `serial` replaced by a known `labelSerial`. */
-  scanResults: readonly { gauge: GaugeDescriptor; rssiDbm: number }[];
 };
 
 export interface GaugeService {

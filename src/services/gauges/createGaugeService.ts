@@ -5,8 +5,9 @@ import { DEFAULT_FULL_SCALE_PA, SLOTS } from '../../domain/limits';
 import type { Gauge, GaugeDescriptor } from '../../domain/model';
 import type { SqlExecutor } from '../../ports/SqlExecutor';
 import { clearGaugeSlot, readGauges, writeGauge, writeGaugeDetails } from '../../storage/gaugeRepository';
-import { requireText } from '../requireText';
-import type { GaugeService, GaugesState } from './GaugeService';
+import { requireText } from '../../domain/input';
+import { createScanRunner } from '../scanRunner';
+import type { GaugeScanResult, GaugeService, GaugesState } from './GaugeService';
 import { createSlotMonitor, type SlotMonitorDependencies } from './slotMonitor';
 
 type GaugeDependencies = SlotMonitorDependencies & { isGaugeInUse: (gaugeId: string) => boolean };
@@ -36,7 +37,6 @@ async function assignFreeSlot(transaction: SqlExecutor, descriptor: GaugeDescrip
 export async function createGaugeService(dependencies: GaugeDependencies): Promise<GaugeService> {
   const { bluetoothRadio, database, gaugeSource, isGaugeInUse } = dependencies;
   let knownGauges: readonly Gauge[] = await database.runRead(readGauges);
-  let scanController: AbortController | undefined;
   const store = createStore<GaugesState>(() => ({
     bluetoothState: 'unknown',
     slots: [],
@@ -62,12 +62,16 @@ export async function createGaugeService(dependencies: GaugeDependencies): Promi
     );
   }
 
-  function addScanResult(descriptor: GaugeDescriptor, rssiDbm: number): void {
-    const knownGauge = findKnownGauge(descriptor.id);
-    if (knownGauge?.slot) return;
-    const gauge = knownGauge ? { ...descriptor, serial: getGaugeSerial({ ...knownGauge, ...descriptor }) } : descriptor;
-    store.setState(({ scanResults }) => ({ scanResults: [...scanResults, { gauge, rssiDbm }] }));
-  }
+  const { startScan, closeScan } = createScanRunner<GaugeScanResult>(store, (onFound, signal) =>
+    gaugeSource.scanGauges((descriptor, rssiDbm) => {
+      const knownGauge = findKnownGauge(descriptor.id);
+      if (knownGauge?.slot) return;
+      const gauge = knownGauge
+        ? { ...descriptor, serial: getGaugeSerial({ ...knownGauge, ...descriptor }) }
+        : descriptor;
+      onFound({ gauge, rssiDbm });
+    }, signal),
+  );
 
   slotMonitor.applyGauges(knownGauges);
   void bluetoothRadio.requestAccess();
@@ -75,31 +79,8 @@ export async function createGaugeService(dependencies: GaugeDependencies): Promi
   return {
     store,
     requestBluetoothAccess: () => bluetoothRadio.requestAccess(),
-
-    async scanGauges() {
-      scanController?.abort();
-      scanController = new AbortController();
-      const { signal } = scanController;
-      store.setState({ scanState: 'scanning', scanResults: [] });
-      try {
-        await gaugeSource.scanGauges((descriptor, rssiDbm) => {
-          if (!signal.aborted) addScanResult(descriptor, rssiDbm);
-        }, signal);
-        if (!signal.aborted) store.setState({ scanState: 'finished' });
-      } catch (cause) {
-        if (signal.aborted) return;
-        store.setState({ scanState: 'idle' });
-        if (cause instanceof AppError) throw cause;
-        const userMessage = 'The scan failed. Check that Bluetooth is on, then scan again.';
-        throw new AppError({ code: 'scanFailed', message: `scanGauges failed: ${String(cause)}`, userMessage, cause });
-      }
-    },
-
-    closeScan() {
-      scanController?.abort();
-      store.setState({ scanState: 'idle', scanResults: [] });
-    },
-
+    scanGauges: startScan,
+    closeScan,
     assignGauge: (descriptor) => changeGauges((transaction) => assignFreeSlot(transaction, descriptor)),
 
     async forgetGauge(gaugeId) {

@@ -1,10 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Printer } from '../../domain/model';
+import type { ScanState } from '../scanRunner';
 
-export type PrintingState = {
+export type PrintingState = ScanState<Printer> & {
   printer: Printer | null;
-  scanState: 'idle' | 'scanning' | 'finished';
-  scanResults: readonly Printer[];
   /** Slips that are queued or being sent. */
   pendingSlipCount: number;
 };

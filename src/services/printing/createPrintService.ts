@@ -2,13 +2,15 @@ import { createStore } from 'zustand/vanilla';
 import { buildRecordSlip, buildTestSlip, type SlipBlock } from '../../documents/slip/content';
 import { encodeSlip } from '../../documents/slip/encodeSlip';
 import type { Printer } from '../../domain/model';
+import { createOperationQueue } from '../../domain/operationQueue';
 import type { Dependencies } from '../../ports/Dependencies';
 import type { Database } from '../../storage/database';
 import { readPrinter, writePrinter } from '../../storage/printerRepository';
 import { findRecords } from '../export/findRecords';
 import type { RecordService } from '../records/RecordService';
+import { createScanRunner } from '../scanRunner';
 import type { SettingsService } from '../settings/SettingsService';
-import { createNoPrinterError, PrintFailedError, type SlipFailure, toScanError } from './printErrors';
+import { createNoPrinterError, PrintFailedError, type SlipFailure } from './printErrors';
 import type { PrintingState, PrintService } from './PrintService';
 
 type PrintDependencies = Pick<Dependencies, 'printerSink' | 'textRasterizer'> & {
@@ -30,8 +32,10 @@ export async function createPrintService(dependencies: PrintDependencies): Promi
     pendingSlipCount: 0,
   }));
   const batches = new Set<Batch>();
-  let queueTail: Promise<unknown> = Promise.resolve();
-  let scanController: AbortController | null = null;
+  const enqueueOperation = createOperationQueue();
+  const { startScan, closeScan } = createScanRunner<Printer>(store, (onFound, signal) =>
+    printerSink.scanPrinters(onFound, signal),
+  );
 
   const getSettings = () => settings.store.getState().settings;
 
@@ -74,41 +78,15 @@ export async function createPrintService(dependencies: PrintDependencies): Promi
   function enqueueBatch(batch: Batch): Promise<number> {
     batches.add(batch);
     adjustPendingCount(batch.waitingSlips.length);
-    const sentCount = queueTail
-      .then(() => sendBatch(batch))
-      .finally(() => {
-        dropWaitingSlips(batch);
-        batches.delete(batch);
-      });
-    queueTail = sentCount.catch(() => {});
-    return sentCount;
-  }
-
-  function closeScan(): void {
-    scanController?.abort();
-    store.setState({ scanState: 'idle', scanResults: [] });
-  }
-
-  async function scanPrinters(): Promise<void> {
-    if (store.getState().scanState === 'scanning') return;
-    scanController = new AbortController();
-    const { signal } = scanController;
-    store.setState({ scanState: 'scanning', scanResults: [] });
-    try {
-      await printerSink.scanPrinters((printer) => {
-        if (!signal.aborted) store.setState(({ scanResults }) => ({ scanResults: [...scanResults, printer] }));
-      }, signal);
-      if (!signal.aborted) store.setState({ scanState: 'finished' });
-    } catch (error) {
-      if (signal.aborted) return;
-      closeScan();
-      throw toScanError(error);
-    }
+    return enqueueOperation(() => sendBatch(batch)).finally(() => {
+      dropWaitingSlips(batch);
+      batches.delete(batch);
+    });
   }
 
   return {
     store,
-    scanPrinters,
+    scanPrinters: startScan,
     closeScan,
     async selectPrinter(printer) {
       await database.runTransaction((transaction) => writePrinter(transaction, printer));

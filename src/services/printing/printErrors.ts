@@ -35,13 +35,3 @@ export class PrintFailedError extends AppError {
     this.sentCount = sentCount;
   }
 }
-
-export function toScanError(cause: unknown): AppError {
-  if (cause instanceof AppError) return cause;
-  return new AppError({
-    code: 'scanFailed',
-    message: `scanPrinters failed: ${String(cause)}`,
-    userMessage: 'The search for printers failed. Check that Bluetooth is on, then scan again.',
-    cause,
-  });
-}

@@ -9,7 +9,7 @@ import {
   updateMeasurementTexts,
   updateSessionTexts,
 } from '../../storage/recordRepository';
-import { requireText } from '../requireText';
+import { requireText } from '../../domain/input';
 import type { RecordTexts } from './RecordService';
 
 type Change = Pick<Edit, 'measurementId' | 'field' | 'oldValue' | 'newValue'>;

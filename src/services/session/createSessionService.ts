@@ -15,7 +15,7 @@ import { insertSessionDetail } from '../../storage/recordRepository';
 import { getConnectedGauges } from '../gauges/connectedGauges';
 import type { GaugesState } from '../gauges/GaugeService';
 import type { InternalRecordService } from '../records/createRecordService';
-import { requireText } from '../requireText';
+import { requireText } from '../../domain/input';
 import type { SettingsService } from '../settings/SettingsService';
 import type { InternalSetupService } from '../setup/createSetupService';
 import { createJournalWriter } from './journalWriter';

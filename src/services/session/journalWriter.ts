@@ -1,3 +1,4 @@
+import { createOperationQueue } from '../../domain/operationQueue';
 import type { AppError } from '../../domain/AppError';
 import type { CancelTimer, Clock } from '../../ports/Clock';
 import type { SqlExecutor } from '../../ports/SqlExecutor';
@@ -10,7 +11,6 @@ import {
   type JournalEntry,
   type JournalHeader,
 } from '../../storage/journalRepository';
-import { createOperationQueue } from '../../storage/operationQueue';
 
 /** Leaves room for one retry within the 5 s of readings that a crash may lose. */
 const BATCH_DELAY_MS = 2_000;

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { MeasurementEvent } from '../../domain/measurement/progress';
 import { reduceMeasurement } from '../../domain/measurement/reducer';
 import type { Point, Session } from '../../domain/model';
+import { createOperationQueue } from '../../domain/operationQueue';
 import type { CancelTimer } from '../../ports/Clock';
 import type { Dependencies } from '../../ports/Dependencies';
 import type { JournalWriter } from './journalWriter';
@@ -26,15 +27,13 @@ export function createSessionRecorder(
 ): SessionRecorder {
   let startTimeMs = 0;
   let cancelTicks: CancelTimer | undefined;
-  let wakeLockQueue = Promise.resolve();
+  const enqueueLockChange = createOperationQueue();
 
   const getElapsedMs = (): number => Math.round(clock.getMonotonicTimeMs() - startTimeMs);
 
   /** Calls are queued, so that a release cannot overtake its acquisition. A test also runs without the lock. */
   function setWakeLock(isHeld: boolean): void {
-    wakeLockQueue = wakeLockQueue
-      .then(() => (isHeld ? wakeLock.acquireLock() : wakeLock.releaseLock()))
-      .catch(() => {});
+    enqueueLockChange(() => (isHeld ? wakeLock.acquireLock() : wakeLock.releaseLock())).catch(() => {});
   }
 
   function dispatchEvent(event: MeasurementEvent, isRecipient: (point: Point) => boolean): void {

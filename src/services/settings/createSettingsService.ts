@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { SqlExecutor } from '../../ports/SqlExecutor';
 import type { Database } from '../../storage/database';
 import { readPresets, readSettings, writePresets, writeSettings } from '../../storage/settingsRepository';
-import { requireText } from '../requireText';
+import { requireText } from '../../domain/input';
 import type { SettingsService, SettingsState } from './SettingsService';
 
 const LETTERHEAD_FIELDS = ['companyName', 'contactLine', 'technicianName'] as const;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { getGaugeSerial } from '../../../domain/gauge';
-import { parseDate, parseFullScale, parseText } from '../../../domain/input';
+import { parseDate, parseFullScale, parseText, requireValue } from '../../../domain/input';
 import type { Gauge } from '../../../domain/model';
 import { formatTypedPressure } from '../../../domain/units';
 import { FormField } from '../../components/FormField';
@@ -10,7 +10,6 @@ import { SlotHeading } from '../../components/SlotHeading';
 import { FormDialog } from '../../dialogs/FormDialog';
 import { useServices } from '../../hooks/useServices';
 import { useUnit } from '../../hooks/useUnit';
-import { getParsedValue } from '../../parsedValue';
 
 type GaugeDetailsDialogProps = { gauge: Gauge; slot: number; onClose: () => void };
 
@@ -26,9 +25,9 @@ export function GaugeDetailsDialog({ gauge, slot, onClose }: GaugeDetailsDialogP
 
   function saveDetails(texts: typeof defaultValues): Promise<void> {
     return gauges.updateGaugeDetails(gauge.id, {
-      labelSerial: getParsedValue(parseText('labelSerial', texts.labelSerial)) || null,
-      fullScalePa: getParsedValue(parseFullScale(texts.fullScale, unit)),
-      calibrationDueDate: getParsedValue(parseDate(texts.calibrationDueDate)),
+      labelSerial: texts.labelSerial,
+      fullScalePa: requireValue('fullScale', parseFullScale(texts.fullScale, unit)),
+      calibrationDueDate: requireValue('calibrationDueDate', parseDate(texts.calibrationDueDate)),
     });
   }
 
