@@ -1,13 +1,18 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { TYPE_SCALE, usePalette, type ColorName, type TextVariant } from '../theme';
 
 type AppTextProps = TextProps & { variant?: TextVariant; color?: ColorName };
 
-export function AppText({ variant = 'body', color = 'text', style, ...textProps }: AppTextProps): ReactNode {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
   const palette = usePalette();
   return <Text {...textProps} style={[styles.base, styles[variant], { color: palette[color] }, style]} />;
-}
+});
 
 const styles = StyleSheet.create({
   ...TYPE_SCALE,

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { usePalette, type ColorName } from '../theme';
 
 export const ICON_FONT_ASSETS = MaterialCommunityIcons.font;
@@ -8,6 +8,6 @@ export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 type IconProps = { name: IconName; color?: ColorName; size?: number };
 
 /** Decorative: a word next to it, or the control's label, carries the meaning. */
-export function Icon({ name, color = 'text', size = 26 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, color = 'text', size = 26 }: IconProps): ReactNode {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[color]} />;
-}
+});

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette, type ColorName } from '../theme';
 
 type ProgressBarProps = { label: string; fraction: number; color?: ColorName };
 
-export function ProgressBar({ label, fraction, color = 'info' }: ProgressBarProps): ReactNode {
+export const ProgressBar = memo(function ProgressBar({ label, fraction, color = 'info' }: ProgressBarProps): ReactNode {
   const palette = usePalette();
   const percent = Math.round(fraction * 100);
   return (
@@ -19,6 +19,6 @@ export function ProgressBar({ label, fraction, color = 'info' }: ProgressBarProp
       <View style={{ width: `${percent}%`, backgroundColor: palette[color] }} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ track: { flexDirection: 'row', height: 10, borderRadius: 2, overflow: 'hidden' } });

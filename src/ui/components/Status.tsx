@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Verdict } from '../../domain/model';
 import { VERDICT_LABELS } from '../../formatting/labels';
@@ -11,7 +11,12 @@ import { Row } from './Stack';
 export type StatusProps = { icon: IconName; label: string; color?: ColorName; variant?: TextVariant };
 
 /** A state as an icon and a word, never as a colour alone. */
-export function Status({ icon, label, color = 'mutedText', variant = 'body' }: StatusProps): ReactNode {
+export const Status = memo(function Status({
+  icon,
+  label,
+  color = 'mutedText',
+  variant = 'body',
+}: StatusProps): ReactNode {
   return (
     <Row gap="tiny" style={styles.status}>
       <Icon name={icon} color={color} size={variant === 'title' ? 30 : 22} />
@@ -20,7 +25,7 @@ export function Status({ icon, label, color = 'mutedText', variant = 'body' }: S
       </AppText>
     </Row>
   );
-}
+});
 
 const LINK_STATUSES: Record<LinkState, StatusProps> = {
   connecting: { icon: 'bluetooth-settings', label: 'Connecting', color: 'mutedText' },
