@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { MAX_RECORD_COUNT } from '../../../domain/limits';
 import { EMPTY_FILTER, queryRecords, type IndexedRecord, type RecordSort } from '../../../domain/recordQuery';
@@ -12,12 +12,14 @@ import { useServices } from '../../hooks/useServices';
 import { useLayout } from '../../layout';
 import type { ScreenProps } from '../../routes';
 import { FilterBar } from './FilterBar';
-import { ListActivity } from './ListActivity';
+import { ListActivity, ListScrollView } from './ListActivity';
 import { ListHeader } from './ListHeader';
 import { RecordRow } from './RecordRow';
 
 /** After a change of filter or order, the list must not follow the row that was at its top. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
+/** About four rows beyond each edge. A sort or "Select all" renders these again too. */
+const DRAW_DISTANCE = 250;
 
 export function RecordsScreen({ navigation, route }: ScreenProps<'Records'>): ReactNode {
   const isFreeingStorage = route.params?.isFreeingStorage === true;
@@ -51,6 +53,11 @@ export function RecordsScreen({ navigation, route }: ScreenProps<'Records'>): Re
       return nextIds;
     });
   }, []);
+
+  const renderRow = useCallback<ListRenderItem<IndexedRecord>>(
+    ({ item }) => <RecordRow record={item} isChecked={checkedIds.has(item.measurement.id)} onToggle={toggleRecord} />,
+    [checkedIds, toggleRecord],
+  );
 
   function openNewTest(): void {
     setup.prepareNewTest();
@@ -113,9 +120,9 @@ export function RecordsScreen({ navigation, route }: ScreenProps<'Records'>): Re
               ref={listRef}
               data={matches}
               keyExtractor={({ measurement }) => measurement.id}
-              renderItem={({ item }) => (
-                <RecordRow record={item} isChecked={checkedIds.has(item.measurement.id)} onToggle={toggleRecord} />
-              )}
+              renderItem={renderRow}
+              renderScrollComponent={ListScrollView}
+              drawDistance={DRAW_DISTANCE}
               ListEmptyComponent={emptyList}
               maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
               keyboardShouldPersistTaps="handled"
