@@ -54,6 +54,7 @@ export function createTesseractRecognizer(): TextRecognizer {
     async recognizeLines(image, { x, y, width, height }) {
       worker ??= startWorker();
       const crop = await createImageBitmap(await (await fetch(image.uri)).blob(), x, y, width, height);
+      URL.revokeObjectURL(image.uri);
       const lines: Line[] = [];
       for (const pass of PASSES) lines.push(...(await runPass(await worker, crop, pass)));
       return lines.sort((left, right) => right.confidence - left.confidence).map(({ text }) => text.trim());

@@ -4,8 +4,6 @@ import { createCanvasContext } from '../browser/canvas';
 /** At `zoom` 1 the picture fits inside the framing box. `centerX` and `centerY` (0 to 1) select its centred point. */
 export type CameraScene = { picture: ImageBitmap; zoom: number; centerX: number; centerY: number };
 
-const FRAME_LONG_EDGE_PX = 2400;
-
 export function createCameraScene(picture: ImageBitmap): CameraScene {
   return { picture, zoom: 1, centerX: 0.5, centerY: 0.5 };
 }
@@ -25,16 +23,15 @@ export function drawMeterLabel(): ImageBitmap {
   return context.canvas.transferToImageBitmap();
 }
 
-/** Sizes `canvas` to a camera frame with the aspect ratio of its layout box, and draws `scene` into it. */
-export function drawCameraFrame(canvas: HTMLCanvasElement, { picture, zoom, centerX, centerY }: CameraScene): void {
-  const viewSize = { width: canvas.clientWidth, height: canvas.clientHeight };
-  if (viewSize.width === 0 || viewSize.height === 0) return;
-  const frameScale = FRAME_LONG_EDGE_PX / Math.max(viewSize.width, viewSize.height);
-  canvas.width = Math.round(viewSize.width * frameScale);
-  canvas.height = Math.round(viewSize.height * frameScale);
+/** Fills the canvas of `context` with `scene`, as seen by a preview of `viewSize` with the same aspect ratio. */
+export function drawCameraFrame(
+  context: CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D,
+  viewSize: { width: number; height: number },
+  { picture, zoom, centerX, centerY }: CameraScene,
+): void {
+  const { canvas } = context;
   const box = getImageRegion(viewSize, { width: canvas.width, height: canvas.height });
   const scale = zoom * Math.min(box.width / picture.width, box.height / picture.height);
-  const context = canvas.getContext('2d')!;
   context.fillStyle = '#c4cbd0';
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.imageSmoothingQuality = 'high';

@@ -97,6 +97,7 @@ test('a second tab can neither open nor erase the data until the first one close
   await Promise.all([secondPage.waitForEvent('load'), tapButton(secondPage, 'Erase everything')]);
   await expect(getText(secondPage, /already open in another tab/)).toBeVisible();
 
+  await page.bringToFront();
   await startTest(page, { slots: [1] });
   await finishHold(page);
   await tapButton(page, 'Save');
