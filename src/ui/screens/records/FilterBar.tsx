@@ -79,7 +79,7 @@ export const FilterBar = memo(function FilterBar({ records, filter, onChange }: 
     <Column style={styles.bar}>
       <TextField
         label="Search"
-        placeholder="Site, label, meter or record no."
+        placeholder="Site, meter or record no."
         enterKeyHint="search"
         value={filter.text}
         onChangeText={(text) => onChange({ ...filter, text })}

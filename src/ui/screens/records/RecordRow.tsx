@@ -12,7 +12,7 @@ import { useUnit } from '../../hooks/useUnit';
 import { useLayout } from '../../layout';
 import { useAppNavigation } from '../../routes';
 import { SPACING, usePalette } from '../../theme';
-import { COLUMNS } from './columns';
+import { COLUMNS, SITE_AND_METER_STYLE } from './columns';
 
 type RecordRowProps = { record: IndexedRecord; isChecked: boolean; onToggle: (measurementId: string) => void };
 
@@ -20,7 +20,7 @@ type RecordRowProps = { record: IndexedRecord; isChecked: boolean; onToggle: (me
 const RecordCells = memo(function RecordCells({ record }: Pick<RecordRowProps, 'record'>): ReactNode {
   const { session, measurement } = record;
   const navigation = useAppNavigation();
-  const { isCompact } = useLayout();
+  const { isCompact, isWide } = useLayout();
   const { end, drop } = formatOutcomePressures(measurement, session.allowedDropPa, useUnit());
   const dateText = formatDateTime(measurement.measuredAt, session.utcOffsetMinutes);
   const meterNumber = getMeterNumber(session, measurement);
@@ -28,9 +28,10 @@ const RecordCells = memo(function RecordCells({ record }: Pick<RecordRowProps, '
     navigation.navigate('RecordDetail', { sessionId: session.id, measurementId: measurement.id });
 
   const site = (
-    <View style={!isCompact && COLUMNS.site.style}>
+    <View style={!isCompact && (isWide ? COLUMNS.site.style : SITE_AND_METER_STYLE)}>
       <AppText variant="strong">{session.site}</AppText>
       {measurement.label !== null && <AppText color="mutedText">{measurement.label}</AppText>}
+      {!isWide && meterNumber !== null && <AppText>{`Meter ${meterNumber}`}</AppText>}
     </View>
   );
   const verdict = (
@@ -48,9 +49,7 @@ const RecordCells = memo(function RecordCells({ record }: Pick<RecordRowProps, '
           {verdict}
         </View>
         {site}
-        <AppText color="mutedText">
-          {[meterNumber && `Meter ${meterNumber}`, measurement.gaugeSerial].filter(Boolean).join(' · ')}
-        </AppText>
+        <AppText color="mutedText">{measurement.gaugeSerial}</AppText>
         <AppText>{`End ${end} · Drop ${drop}`}</AppText>
       </Touchable>
     );
@@ -63,7 +62,7 @@ const RecordCells = memo(function RecordCells({ record }: Pick<RecordRowProps, '
     <Touchable onPress={openRecord} style={styles.cells}>
       {renderCell('date', dateText.replace(' ', '\n'))}
       {site}
-      {renderCell('meterNumber', meterNumber ?? '-')}
+      {isWide && renderCell('meterNumber', meterNumber ?? '-')}
       {renderCell('gauge', measurement.gaugeSerial)}
       {renderCell('endPressure', end)}
       {renderCell('drop', drop)}
