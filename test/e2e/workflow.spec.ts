@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 import {
   advanceTime,
   downloadFile,
-  expectScreen,
   finishHold,
   getButton,
   getField,
