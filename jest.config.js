@@ -1,5 +1,7 @@
 module.exports = {
   testEnvironment: 'node',
+  // The default leaves one of two cores idle.
+  maxWorkers: '100%',
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.ts'],
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
