@@ -6,6 +6,7 @@ import type { SessionDetail } from '../../domain/model';
 import type { Dependencies } from '../../ports/Dependencies';
 import { TEMPORARY_DIRECTORY } from '../../ports/FileStore';
 import type { DestinationKind, OutgoingFile } from '../../ports/FileTransfer';
+import { deleteFiles } from '../../storage/fileCleanup';
 import { toStorageError } from '../../storage/storageErrors';
 import type { RecordService } from '../records/RecordService';
 import type { SettingsService } from '../settings/SettingsService';
@@ -60,8 +61,7 @@ export function createExportService(dependencies: ExportDependencies): ExportSer
         } catch (error) {
           throw toStorageError(error);
         } finally {
-          // A failed deletion must not hide the result; start-up empties the directory.
-          await fileStore.deleteFile(path).catch(() => {});
+          await deleteFiles(fileStore, [path]);
         }
       }
       return fileNames;
